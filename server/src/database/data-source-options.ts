@@ -1,0 +1,32 @@
+import type { DataSourceOptions } from 'typeorm';
+import { KeyDatesEntity } from '../key-dates/key-dates.entity.js';
+import { OrderTextEntity } from '../order-text/order-text.entity.js';
+import { DatasetEntity } from '../orders/dataset.entity.js';
+import { OrderEntity } from '../orders/order.entity.js';
+import { EmbeddingEntity } from '../relations/embedding.entity.js';
+import { RelationEntity } from '../relations/relation.entity.js';
+import { TextRelationsEntity } from '../relations/text-relations.entity.js';
+import { SummaryEntity } from '../summaries/summary.entity.js';
+import type { DatabaseConfig } from './database-config.js';
+import { CreateOrderTables1799523883885 } from './migrations/1799523883885-create-order-tables.js';
+
+export function createDataSourceOptions({ url, schema }: DatabaseConfig): DataSourceOptions {
+  return {
+    type: 'postgres',
+    url,
+    connectTimeoutMS: 10_000,
+    installExtensions: false,
+    extra: { options: `-c search_path=${schema}` },
+    entities: [
+      DatasetEntity,
+      EmbeddingEntity,
+      KeyDatesEntity,
+      OrderEntity,
+      OrderTextEntity,
+      RelationEntity,
+      SummaryEntity,
+      TextRelationsEntity,
+    ],
+    migrations: [CreateOrderTables1799523883885],
+  };
+}
