@@ -1,0 +1,60 @@
+import { load } from 'cheerio';
+import { type AnyNode, isTag, isText } from 'domhandler';
+import { IMAGE_PLACEHOLDER } from './print-markers.js';
+
+const OMITTED_ELEMENTS = new Set(['TITLE3', 'PRES', 'EXECORDR', 'PSIG', 'FRDOC', 'FILED', 'BILCOD']);
+const INLINE_ELEMENTS = new Set(['E', 'a', 'FR', 'FTREF', 'AC']);
+const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
+const BLOCK_SEPARATOR = '\u2029';
+const CELL_SEPARATOR = ' | ';
+
+/** Returns the text of each block of a Federal Register XML document, without its masthead and title. */
+export function readXmlBlocks(xml: string): string[] {
+  const $ = load(xml, { xml: true });
+  $('HD, FP, P').first().filter('HD').remove();
+  return renderNodes($('PRESDOCU').first().toArray()).split(BLOCK_SEPARATOR);
+}
+
+function renderNodes(nodes: AnyNode[], separator = ''): string {
+  return nodes.map(renderNode).join(separator);
+}
+
+function renderNode(node: AnyNode): string {
+  if (isText(node)) return node.data;
+  if (!isTag(node) || OMITTED_ELEMENTS.has(node.name)) return '';
+  if (node.name === 'ROW' || node.name === 'BOXHD') {
+    return wrapBlock(renderNodes(node.children.filter(isTag), CELL_SEPARATOR));
+  }
+
+  const content = renderNodes(node.children);
+  if (INLINE_ELEMENTS.has(node.name)) return content;
+  switch (node.name) {
+    case 'PRTPAGE':
+      return ' ';
+    case 'ENT':
+    case 'CHED':
+      return content;
+    case 'LI':
+      return node.parent && isTag(node.parent) && node.parent.name === 'ENT' ? `; ${content}` : ` ${content}`;
+    case 'SU':
+      return content.replace(/\d/g, (digit) => SUPERSCRIPT_DIGITS.charAt(Number(digit)));
+    // A list marker precedes its TXT, and PLACE precedes DATE: each pair is one paragraph.
+    case 'ST1':
+    case 'ST2':
+    case 'ST3':
+    case 'PLACE':
+      return `${BLOCK_SEPARATOR}${content} `;
+    case 'TXT':
+    case 'DATE':
+      return content + BLOCK_SEPARATOR;
+    // Signatures are the only graphics in EPS format.
+    case 'GPH':
+      return /\.EPS\b/i.test(content) ? '' : wrapBlock(IMAGE_PLACEHOLDER);
+    default:
+      return wrapBlock(content);
+  }
+}
+
+function wrapBlock(content: string): string {
+  return BLOCK_SEPARATOR + content + BLOCK_SEPARATOR;
+}
