@@ -1,0 +1,36 @@
+import { type BeforeApplicationShutdown, Logger, Module } from '@nestjs/common';
+import PgBoss from 'pg-boss';
+import { DataSource } from 'typeorm';
+import { ServerConfig } from '../config/server-config.js';
+import { getErrorMessage } from '../utils/error-message.js';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+const MAX_CONNECTION_COUNT = 4;
+/** Below the 10 s that Docker allows between SIGTERM and SIGKILL. */
+const SHUTDOWN_TIMEOUT_MS = 8000;
+
+function startJobQueue({ database }: ServerConfig): Promise<PgBoss> {
+  const logger = new Logger('JobQueue');
+  const poolOptions = {
+    connectionString: database.url,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    max: MAX_CONNECTION_COUNT,
+  };
+  const jobQueue = new PgBoss({ ...poolOptions, schema: `${database.schema}_jobs` });
+  jobQueue.on('error', (error) => logger.error(getErrorMessage(error)));
+  return jobQueue.start();
+}
+
+@Module({
+  // Depending on DataSource makes its connection and migration checks run first.
+  providers: [{ provide: PgBoss, inject: [ServerConfig, DataSource], useFactory: startJobQueue }],
+  exports: [PgBoss],
+})
+export class JobQueueModule implements BeforeApplicationShutdown {
+  constructor(private readonly jobQueue: PgBoss) {}
+
+  /** Runs before `onApplicationShutdown`, so active jobs can still use the database. */
+  async beforeApplicationShutdown(): Promise<void> {
+    await this.jobQueue.stop({ timeout: SHUTDOWN_TIMEOUT_MS });
+  }
+}
