@@ -6,5 +6,5 @@ export abstract class EmbeddingModel {
    * Returns one vector per element of `texts`, in the same order.
    * @throws ModelUnavailableError
    */
-  abstract embedTexts(texts: string[]): Promise<number[][]>;
+  abstract embedTexts(texts: string[], signal?: AbortSignal): Promise<number[][]>;
 }

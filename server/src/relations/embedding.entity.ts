@@ -1,6 +1,11 @@
 import { Column, Entity, ForeignKey, PrimaryColumn } from 'typeorm';
 import { OrderTextEntity } from '../order-text/order-text.entity.js';
 
+export interface Neighbor {
+  documentNumber: string;
+  similarity: number;
+}
+
 /** The embedding of one text. Deleted with the text. */
 @Entity('embeddings')
 export class EmbeddingEntity {
@@ -14,7 +19,7 @@ export class EmbeddingEntity {
   @Column('real', { array: true })
   vector!: number[];
 
-  /** False until the `similar` relations have been computed with this vector. */
-  @Column('boolean')
-  isCompared!: boolean;
+  /** The most similar vectors of the same model, best first. Null until this vector has been compared. */
+  @Column('jsonb', { nullable: true })
+  neighbors!: Neighbor[] | null;
 }

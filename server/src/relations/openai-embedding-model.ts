@@ -1,0 +1,63 @@
+import type OpenAI from 'openai';
+import { z } from 'zod';
+import { type Environment, parseEnvironment } from '../config/parse-environment.js';
+import { ModelUnavailableError } from '../summaries/language-model.js';
+import { createOpenAiClient } from '../summaries/openai-client.js';
+import { EmbeddingModel } from './embedding-model.js';
+
+const httpUrlSchema = z.url({ protocol: /^https?$/ });
+
+const embeddingEnvironmentSchema = z.object({
+  EMBEDDING_MODEL: z.string(),
+  EMBEDDING_BASE_URL: httpUrlSchema.optional(),
+  EMBEDDING_API_KEY: z.string().optional(),
+  LLM_BASE_URL: httpUrlSchema,
+  LLM_API_KEY: z.string().optional(),
+});
+
+const embeddingResponseSchema = z.object({
+  // Endpoints that serialize with protobuf omit an `index` of 0.
+  data: z.array(z.object({ index: z.int().default(0), embedding: z.array(z.float32()).min(1) })),
+});
+
+class OpenAiEmbeddingModel extends EmbeddingModel {
+  constructor(
+    private readonly client: OpenAI,
+    readonly name: string,
+  ) {
+    super();
+  }
+
+  async embedTexts(texts: string[], signal?: AbortSignal): Promise<number[][]> {
+    try {
+      // The SDK's default is base64, which it decodes even when the endpoint answers with floats.
+      const request = { model: this.name, input: texts, encoding_format: 'float' as const };
+      return parseVectors(await this.client.embeddings.create(request, { signal }), texts.length);
+    } catch (error) {
+      signal?.throwIfAborted();
+      throw new ModelUnavailableError(`The request to embedding model ${this.name} failed`, { cause: error });
+    }
+  }
+}
+
+function parseVectors(response: unknown, textCount: number): number[][] {
+  const result = embeddingResponseSchema.safeParse(response);
+  if (!result.success) throw new Error('the response is not a list of float vectors');
+
+  const vectors = result.data.data
+    .sort((first, second) => first.index - second.index)
+    .map((item) => item.embedding);
+  if (vectors.length !== textCount)
+    throw new Error(`the response has ${vectors.length} vectors for ${textCount} texts`);
+  if (new Set(vectors.map((vector) => vector.length)).size > 1)
+    throw new Error('the vectors differ in dimension');
+  return vectors;
+}
+
+export function createEmbeddingModel(environment: Environment): EmbeddingModel {
+  const variables = parseEnvironment(embeddingEnvironmentSchema, environment);
+  const baseUrl = variables.EMBEDDING_BASE_URL ?? variables.LLM_BASE_URL;
+  const isLlmOrigin = new URL(baseUrl).origin === new URL(variables.LLM_BASE_URL).origin;
+  const apiKey = variables.EMBEDDING_API_KEY ?? (isLlmOrigin ? variables.LLM_API_KEY : undefined);
+  return new OpenAiEmbeddingModel(createOpenAiClient({ baseUrl, apiKey }), variables.EMBEDDING_MODEL);
+}

@@ -1,0 +1,78 @@
+import { setImmediate } from 'node:timers/promises';
+import type { Neighbor } from '../embedding.entity.js';
+
+const MIN_SIMILARITY = 0.8;
+
+/** Exceeds the 5 that are shown, because legal relations and full orders disqualify some neighbors. */
+const MAX_NEIGHBOR_COUNT = 15;
+
+export type NeighborLists = Map<string, Neighbor[]>;
+
+/** Returns the lists that can be extended: those whose own vector and neighbors' vectors are unchanged. */
+export function selectValidLists(
+  rows: { documentNumber: string; neighbors: Neighbor[] | null }[],
+): NeighborLists {
+  const compared = new Set(rows.filter((row) => row.neighbors).map((row) => row.documentNumber));
+  return new Map(
+    rows.flatMap(({ documentNumber, neighbors }) =>
+      neighbors?.every((neighbor) => compared.has(neighbor.documentNumber))
+        ? [[documentNumber, neighbors]]
+        : [],
+    ),
+  );
+}
+
+/**
+ * Returns the neighbor list of every unit vector. Two vectors that both have an entry in `validLists` are
+ * not compared again, so one new order costs one pass. The result equals that of a full comparison.
+ */
+export async function computeNeighborLists(
+  unitVectors: Map<string, Float32Array>,
+  validLists: NeighborLists,
+  signal?: AbortSignal,
+): Promise<NeighborLists> {
+  const entries = [...unitVectors].map(([documentNumber, vector]) => ({
+    documentNumber,
+    vector,
+    neighbors: [...(validLists.get(documentNumber) ?? [])],
+  }));
+  const compared = entries.filter((entry) => validLists.has(entry.documentNumber));
+  const pending = entries.filter((entry) => !validLists.has(entry.documentNumber));
+
+  for (const entry of pending) {
+    for (const other of compared) {
+      const similarity = computeSimilarity(entry.vector, other.vector);
+      if (similarity < MIN_SIMILARITY) continue;
+      insertNeighbor(entry.neighbors, { documentNumber: other.documentNumber, similarity });
+      insertNeighbor(other.neighbors, { documentNumber: entry.documentNumber, similarity });
+    }
+    compared.push(entry);
+    // API requests share this event loop.
+    await setImmediate(undefined, { signal });
+  }
+  return new Map(entries.map(({ documentNumber, neighbors }) => [documentNumber, neighbors]));
+}
+
+export function normalizeVector(vector: number[]): Float32Array {
+  const magnitude = Math.hypot(...vector) || 1;
+  return new Float32Array(vector.map((component) => component / magnitude));
+}
+
+/** The cosine of two unit vectors, rounded so that a floating-point error cannot take it above 1. */
+function computeSimilarity(first: Float32Array, second: Float32Array): number {
+  if (first.length !== second.length) return 0;
+  let dotProduct = 0;
+  for (let index = 0; index < first.length; index++) dotProduct += (first[index] ?? 0) * (second[index] ?? 0);
+  return Math.round(dotProduct * 1e6) / 1e6;
+}
+
+/** Ties are broken by document number, so the list does not depend on the order of insertion. */
+function insertNeighbor(neighbors: Neighbor[], neighbor: Neighbor): void {
+  const precedingIndex = neighbors.findLastIndex(
+    ({ similarity, documentNumber }) =>
+      similarity > neighbor.similarity ||
+      (similarity === neighbor.similarity && documentNumber < neighbor.documentNumber),
+  );
+  neighbors.splice(precedingIndex + 1, 0, neighbor);
+  if (neighbors.length > MAX_NEIGHBOR_COUNT) neighbors.pop();
+}
