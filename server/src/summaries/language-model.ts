@@ -5,6 +5,7 @@ export interface ChatMessage {
   content: string;
 }
 
+/** `refused` means that the endpoint works, but that it or the model declines these particular messages. */
 export type Completion =
   | { outcome: 'complete'; content: string }
   | { outcome: 'refused'; reason: string }
@@ -18,6 +19,10 @@ export abstract class LanguageModel {
   abstract readonly name: string;
   abstract readonly maxInputTokens: number;
 
-  /** @throws ModelUnavailableError */
-  abstract requestCompletion(messages: ChatMessage[], responseSchema: z.ZodType): Promise<Completion>;
+  /** @throws ModelUnavailableError, or an abort error once `signal` is aborted. */
+  abstract requestCompletion(
+    messages: ChatMessage[],
+    responseSchema: z.ZodType,
+    signal?: AbortSignal,
+  ): Promise<Completion>;
 }

@@ -35,7 +35,7 @@ export class SummaryEntity {
   @Column('integer')
   promptVersion!: number;
 
-  /** Number of model requests, repairs included. */
+  /** 1 plus the number of repairs. Requests for the parts of a long order are not counted. */
   @Column('integer')
   attemptCount!: number;
 
