@@ -1,0 +1,32 @@
+import { CITATION_TOKEN } from './citations.js';
+
+const PROVISION_NOUN =
+  '(?:(?:sub)?(?:sections?|paragraphs?|parts?)|secs?\\.|§§?|clauses?|sentences?|items?|schedules?|titles?|headings?|annex(?:es)?|appendix|attachments?|preamble|provisions?|proviso|portions?|text|definitions?|list|remainder)';
+const PROVISION_MODIFIER =
+  '(?:the|that|those|such|all|any|each|both|and|first|second|third|fourth|fifth|last|final|introductory|following|remaining|existing|current|certain|other|conflicting|inconsistent|two|three)';
+const PROVISION_NUMBER = String.raw`(?:[\d(][\w().–-]{0,24}|[IVX]{2,5}|[A-Z]|“”)`;
+const PROVISION_WORD = `(?:${PROVISION_NOUN}|${PROVISION_MODIFIER}|${PROVISION_NUMBER}|of|to|in|or|through)`;
+
+/** The words that narrow a citation: "the last sentence of section 2(a) of ", "the Annex to ". */
+export const PROVISION_PREFIX = `(?:${PROVISION_MODIFIER} ){0,5}${PROVISION_NOUN},? (?:${PROVISION_WORD},? ){0,30}(?:of|to|in|within) `;
+
+const CITED_PROVISION = `(?:${PROVISION_PREFIX})?${CITATION_TOKEN}`;
+const HISTORY_VERB =
+  '(?:amended|modified|revised|extended|continued|supplemented|expanded|superseded|reinstated)';
+const HISTORY_START = `,? (?:and )?as (?:\\w+ ){0,2}${HISTORY_VERB} (?:\\w+ ){0,2}(?:by|in) ${CITED_PROVISION}`;
+const HISTORY_CONTINUATION =
+  `(?:, (?:by )?${CITED_PROVISION}){0,30},? and (?:(?:\\w+ ){0,2}${HISTORY_VERB} )?(?:by |in )?${CITED_PROVISION}` +
+  `(?!,? as ${HISTORY_VERB})`;
+
+const SHORTEST_HISTORY = new RegExp(HISTORY_START, 'gi');
+const LONGEST_HISTORY = new RegExp(`${HISTORY_START}(?:${HISTORY_CONTINUATION})?`, 'gi');
+const PLURAL_SUBJECT = /\b(?:\w*sections|paragraphs|parts|provisions)\b|\+|\},? and\b|\band \{/i;
+
+/**
+ * Removes "as amended by {90002} and {90003}". In "{90001}, as amended by {90002}, and {90003} are revoked",
+ * only the plural verb shows that {90003} is a second subject.
+ */
+export function removeAmendmentHistory(phrase: string, hasPluralVerb = false): string {
+  const remainder = phrase.replace(LONGEST_HISTORY, '');
+  return hasPluralVerb && !PLURAL_SUBJECT.test(remainder) ? phrase.replace(SHORTEST_HISTORY, '') : remainder;
+}

@@ -1,0 +1,61 @@
+/** Matches what `markCitations` writes: "{90001}", "{90001+90002}" or `LIST_TOKEN`. */
+export const CITATION_TOKEN = String.raw`\{[^{}]+\}`;
+
+/** Stands for "the following orders". */
+export const LIST_TOKEN = '{list}';
+
+const MONTH = String.raw`(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)[a-z]{0,6}\.?`;
+const DATE = String.raw`${MONTH},? \d{1,2},? ?\d{4}`;
+const ORDER_PREFIX = String.raw`\b(?:Executive Orders?|Exec\. Order|E\. ?O\.s?|EOs?),? ?(?:(?:Nos?\.?|Numbers?|Numbered) ?)?`;
+
+/** "9001-A" is a different order from 9001, and has no integer number. */
+const ORDER_NUMBER = String.raw`(?:\d{4,5}|\d{1,2},\d{3})(?!\d|-[A-Z]\b)`;
+const LISTED_NOUN =
+  '(?:executive|presidential|prior|additional|federal|advisory|and|orders?|actions?|memoranda|directives|documents|proclamations|provisions|committees?)';
+
+/** A subsection marker such as "(b)" or "(iii)" is too short to match. */
+const PARENTHETICAL = / ?\((?![\da-z]{1,5}\))(?:[^()]|\([^()]{0,200}\)){1,600}\)/gi;
+
+/** Applied in order. Titles and dates go first, so that the numbers of a plural citation become adjacent. */
+const NOISE_REPLACEMENTS: [RegExp, string][] = [
+  [/[{}]/g, ''],
+  [/\s+/g, ' '],
+  [/[“”"]x*[^“”"]?[“”"]/g, '“”'],
+  [PARENTHETICAL, ''],
+  [new RegExp(`,? (?:of|dated|(?:issued|signed)(?: on)?) ${DATE}|(?<=\\d{4}),? ${DATE}`, 'g'), ''],
+  [/(?<=\d{4}),? (?:(?:en)?titled,? )?“”/g, ','],
+  [/,? as (?:\w+ )?amended(?! (?:by|in|and|most)\b)/g, ''],
+  [/,{2,}/g, ','],
+];
+
+const CITATION = new RegExp(
+  `${ORDER_PREFIX}${ORDER_NUMBER}(?:(?:,?[,;]|,?[,;]? and) (?:No\\. )?${ORDER_NUMBER}){0,100}`,
+  'gi',
+);
+
+const LIST_REFERENCE = new RegExp(
+  `\\b(?:(?:each|all) of )?the following(?:,? ${LISTED_NOUN}){0,6}(?=[:,]| (?:is|are|shall|that|which|or)\\b)` +
+    `|\\b(?:each|the)(?: ${LISTED_NOUN}){1,6} (?:listed|identified|named) below`,
+  'gi',
+);
+
+/**
+ * Replaces each citation with a token and removes titles and dates:
+ * "Executive Order 90001 of May 1, 2030 (Harbor Signs), is revoked." becomes "{90001}, is revoked."
+ */
+export function markCitations(sentenceText: string): string {
+  return NOISE_REPLACEMENTS.reduce(
+    (text, [pattern, replacement]) => text.replace(pattern, replacement),
+    sentenceText,
+  )
+    .replace(CITATION, (citation) => formatCitationToken(parseEoNumbers(citation.replace(/,(?=\d)/g, ''))))
+    .replace(LIST_REFERENCE, LIST_TOKEN);
+}
+
+export function formatCitationToken(eoNumbers: number[]): string {
+  return `{${eoNumbers.join('+')}}`;
+}
+
+export function parseEoNumbers(citation: string): number[] {
+  return (citation.match(/\d+/g) ?? []).map(Number);
+}

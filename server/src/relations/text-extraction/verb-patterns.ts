@@ -1,0 +1,83 @@
+import type { LegalRelationType } from '../relation.schema.js';
+
+export interface VerbPattern {
+  type: LegalRelationType;
+  /** The side of the verb that names the affected order. */
+  targetPosition: 'subject' | 'object';
+  pattern: RegExp;
+}
+
+const ADVERBS =
+  '(?:(?:hereby|further|also|now|each|both|all|therefore|thus|likewise|again|\\w{3,12}ly) ){0,3}';
+const AUXILIARY = `\\b${ADVERBS}(?:is|are|shall (?:hereby |also )?be|be,? and (?:it |they )?(?:hereby )?(?:is|are)(?: hereby)?,?) ${ADVERBS}`;
+const THIS_ORDER = '\\b[Tt]his (?:[Ee]xecutive )?(?:[Oo]rder|section)';
+
+/** Only the President or the order itself can act. "The Secretary shall rescind" is an instruction. */
+const ACTOR = `(?:\\bI(?: am| do)?|\\bhereby|${THIS_ORDER}(?: shall)?)`;
+
+/** "I hereby end the emergency and revoke", but not "I hereby direct the Secretary to review and revoke". */
+const EARLIER_PREDICATE = String.raw`(?:\bI|\bhereby|(?:^|[.)] )${THIS_ORDER}) (?:(?!\b(?:shall|should|may|directs?|whether|propos\w+|recommend\w*)\b).){1,400}(?:,| and)`;
+
+/** Matches "is hereby revoked" and either verb of "are revoked and superseded". */
+function createPassivePattern(type: LegalRelationType, participles: string): VerbPattern {
+  return createSubjectPattern(
+    type,
+    `${AUXILIARY}(?:\\w+ed,? and (?:is |are )?${ADVERBS})?(?:${participles})`,
+  );
+}
+
+function createActivePattern(type: LegalRelationType, verbs: string): VerbPattern {
+  const actor = `(?:${ACTOR}(?: ${ADVERBS}\\w+ and)?|${EARLIER_PREDICATE})`;
+  return createObjectPattern(type, `(?=(?:${verbs})\\b)(?<=${actor} ${ADVERBS})(?:${verbs})`);
+}
+
+function createSubjectPattern(type: LegalRelationType, source: string): VerbPattern {
+  return { type, targetPosition: 'subject', pattern: new RegExp(`\\b(?:${source})\\b`, 'g') };
+}
+
+function createObjectPattern(type: LegalRelationType, source: string): VerbPattern {
+  return { ...createSubjectPattern(type, source), targetPosition: 'object' };
+}
+
+/** Past tenses are absent on purpose: "was revoked" and "which revoked" report another order's action. */
+export const VERB_PATTERNS: VerbPattern[] = [
+  createPassivePattern(
+    'revokes',
+    'revoked|rescinded|repealed|terminated|withdrawn|cancell?ed|nullified|null and void',
+  ),
+  createActivePattern('revokes', 'revok(?:es?|ing)|rescind(?:s|ing)?|repeal(?:s|ing)?|terminat(?:es?|ing)'),
+  createSubjectPattern(
+    'revokes',
+    '(?:shall|is|are) no longer (?:be |remain |have )?(?:in |of |any ){0,2}(?:effect|effective|force)',
+  ),
+  createSubjectPattern('revokes', '(?:shall (?:have|be of)|is of|are of) no (?:further )?(?:force|effect)'),
+  createSubjectPattern(
+    'revokes',
+    '(?:shall cease|ceases?) to (?:be effective|(?:be in|have) (?:any )?(?:force|effect))',
+  ),
+
+  createPassivePattern(
+    'supersedes',
+    'super[sc]eded|replaced(?= (?:in its entirety )?(?:by|with) this order)',
+  ),
+  createActivePattern('supersedes', 'super[sc]ed(?:es?|ing)|replaces?'),
+
+  createPassivePattern(
+    'amends',
+    'amended|modified|revised|replaced(?= (?:in (?:its|their) entirety )?(?:by|with) (?:the following|\\{list|(?:a )?new|“))',
+  ),
+  createPassivePattern(
+    'amends',
+    'deleted|stricken|struck|renumbered|relettered|redesignated|restated|corrected|updated',
+  ),
+  createActivePattern('amends', 'amend(?:s|ing)?|modif(?:y|ies|ying)|revis(?:es?|ing)'),
+  createSubjectPattern('amends', '(?:shall (?:now )?|(?:is|are) changed to )read'),
+  createObjectPattern('amends', `${AUXILIARY}(?:added|inserted) (?:to|in|into|after|at the end of)`),
+  createObjectPattern('amends', 'in order to (?:further )?amend'),
+
+  createPassivePattern('extends', 'extended|continued|renewed|re-?established'),
+  createActivePattern('extends', 'extend(?:s|ing)?|continues?|renews?'),
+
+  createPassivePattern('reinstates', 'reinstated|restored|revived|reinstituted'),
+  createActivePattern('reinstates', 'reinstat(?:es?|ing)|restor(?:es?|ing)|revives?'),
+];
