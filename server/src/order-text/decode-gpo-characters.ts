@@ -31,8 +31,9 @@ export function decodeGpoCharacters(text: string): string {
       const mark = COMBINING_MARKS.get(accent);
       return mark ? (letter + mark).normalize() : code;
     })
+    .replaceAll('&amp;', '&')
     .replaceAll('``', '“')
-    .replaceAll("'''", '’”')
+    .replace(/(?<!')'''(?!')/g, '’”')
     .replaceAll("''", '”')
     .replace(/`([^`']{0,200})'(?!\w)/g, '‘$1’')
     .replaceAll('`', '‘')

@@ -5,6 +5,9 @@ const UNPRINTABLE_CHARACTER = /(?!\s)[\p{Cc}\p{Cs}\p{Cf}]/gu;
 const SPACE_BEFORE_CLOSING_PUNCTUATION = /(?<!\.) (?=\.(?! ?\.|\w))| (?=[,;:)\]”])/g;
 const SPACE_AFTER_OPENING_PUNCTUATION = /(?<=[([“]) /g;
 
+/** The same line breaks surround a page break that follows a dash. */
+const SPACE_AFTER_DASH = /(?<=\w—) /g;
+
 /** Returns `text` on one line, with single spaces and none inside punctuation. */
 export function normalizeText(text: string): string {
   return text
@@ -12,5 +15,6 @@ export function normalizeText(text: string): string {
     .replace(/\s{2,}|[^\S ]/g, ' ')
     .replace(SPACE_BEFORE_CLOSING_PUNCTUATION, '')
     .replace(SPACE_AFTER_OPENING_PUNCTUATION, '')
+    .replace(SPACE_AFTER_DASH, '')
     .trim();
 }

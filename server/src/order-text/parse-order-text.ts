@@ -1,4 +1,5 @@
 import type { TextFormat } from '../federal-register/federal-register-client.js';
+import { decodeGpoCharacters } from './decode-gpo-characters.js';
 import { labelSections } from './label-sections.js';
 import { normalizeText } from './normalize-text.js';
 import type { Paragraph } from './order-text.schema.js';
@@ -21,6 +22,9 @@ const GPO_LAYOUT = { closingTag: '</pre>', readBlocks: readGpoBlocks };
 /** The filing line, "[FR Doc. 2030-01234", or the GPO header, "[FR Doc No: 2030-01234]". */
 const PRINTED_DOCUMENT_NUMBER = /FR\s+Doc(?:\.|\s+No:)?\s*([\w\p{Pd}]+)/gu;
 
+/** A title has no section number, no closing punctuation and no long word in lower case. */
+const BODY_PARAGRAPH = /^Section 1\b|[.,:;—]”?$| [a-z]{5}/;
+
 /** Parses a downloaded body. Throws `InvalidOrderTextError` unless it is the whole text of `documentNumber`. */
 export function parseOrderText(
   body: string,
@@ -39,11 +43,17 @@ export function parseOrderText(
     throw new InvalidOrderTextError(format, documentNumber, 'has no "FR Doc" line with that document number');
   }
 
-  const blocks = readBlocks(body).map(normalizeText);
-  const paragraphTexts = blocks.flatMap(removePrintMarkers);
+  const blocks = readBlocks(body).map(decodeGpoCharacters).map(normalizeText);
+  const paragraphTexts = removeTitleLines(blocks.flatMap(removePrintMarkers));
   if (paragraphTexts.length === 0)
     throw new InvalidOrderTextError(format, documentNumber, 'has no paragraphs');
-  return { paragraphs: labelSections(paragraphTexts), hasImages: blocks.some(hasImageMarker) };
+  return { paragraphs: labelSections(paragraphTexts), hasImages: hasImageMarker(blocks.join(' ')) };
+}
+
+/** The readers remove the title's first block, but a long title continues in further ones. */
+function removeTitleLines(paragraphTexts: string[]): string[] {
+  const bodyIndex = paragraphTexts.findIndex((text) => BODY_PARAGRAPH.test(text));
+  return paragraphTexts.slice(Math.max(bodyIndex, 0));
 }
 
 /** The number alone is not sufficient, because an error page can echo the requested URL. */

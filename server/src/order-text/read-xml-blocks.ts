@@ -3,7 +3,9 @@ import { type AnyNode, isTag, isText } from 'domhandler';
 import { IMAGE_PLACEHOLDER } from './print-markers.js';
 
 const OMITTED_ELEMENTS = new Set(['TITLE3', 'PRES', 'EXECORDR', 'PSIG', 'FRDOC', 'FILED', 'BILCOD']);
-const INLINE_ELEMENTS = new Set(['E', 'a', 'FR', 'FTREF', 'AC']);
+const INLINE_ELEMENTS = new Set(['a', 'FR', 'FTREF', 'AC']);
+const CELL_ELEMENTS = new Set(['ENT', 'CHED']);
+const EMPHASIZED_HEADING = /^[A-Z].*\.$/;
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 const BLOCK_SEPARATOR = '\u2029';
 const CELL_SEPARATOR = ' | ';
@@ -23,17 +25,18 @@ function renderNode(node: AnyNode): string {
   if (isText(node)) return node.data;
   if (!isTag(node) || OMITTED_ELEMENTS.has(node.name)) return '';
   if (node.name === 'ROW' || node.name === 'BOXHD') {
-    return wrapBlock(renderNodes(node.children.filter(isTag), CELL_SEPARATOR));
+    const cells = node.children.filter((child) => isTag(child) && CELL_ELEMENTS.has(child.name));
+    return wrapBlock(renderNodes(cells, CELL_SEPARATOR));
   }
 
   const content = renderNodes(node.children);
-  if (INLINE_ELEMENTS.has(node.name)) return content;
+  if (INLINE_ELEMENTS.has(node.name) || CELL_ELEMENTS.has(node.name)) return content;
   switch (node.name) {
+    // Older XML omits the space around an emphasized heading: "(a)<E>Reports.</E>The".
+    case 'E':
+      return EMPHASIZED_HEADING.test(content) ? ` ${content} ` : content;
     case 'PRTPAGE':
-      return ' ';
-    case 'ENT':
-    case 'CHED':
-      return content;
+      return node.prev && isText(node.prev) && /[-—/]$/.test(node.prev.data) ? '' : ' ';
     case 'LI':
       return node.parent && isTag(node.parent) && node.parent.name === 'ENT' ? `; ${content}` : ` ${content}`;
     case 'SU':

@@ -2,7 +2,12 @@
 type LineSeparator = 'newline' | 'blankLine' | 'pageBreak';
 
 const MAX_LINE_LENGTH = 71;
-const PAGE_MARKER = /^\[\[Page [^\]]+\]\]$/;
+const PAGE_MARKER = / ?\[\[Page \w+\]\]/g;
+const FORM_FEED = '\f';
+
+/** These are printed on a line of their own, with a blank line before the rest of their paragraph. */
+const DETACHED_OPENING = /^(?:THE WHITE HOUSE,|`{0,2}\(\w{1,5}\)|\w\.)$/;
+
 const HORIZONTAL_RULE = /^[-_=]{20,}$/;
 const CLAUSE_END = /(?:[.:;?!]['")]{0,3}|--|[;,] (?:and|or))$/;
 const PARAGRAPH_MARKER = /^`{0,2}(?:\(\w{1,5}\)[ (]|\w{1,2}\. |(?:Sec\.|Section) \d[\d.-]*\. |\d+-\d+\. )/;
@@ -14,16 +19,15 @@ const UNSPACED_WRAP = /\S[-/]$/;
 export function unwrapLines(text: string): string[] {
   const paragraphs: string[][] = [];
   let separator: LineSeparator = 'blankLine';
-  for (const line of text.split('\n')) {
+  for (const line of text.replace(PAGE_MARKER, `\n${FORM_FEED}\n`).split('\n')) {
     const content = line.trim();
-    if (PAGE_MARKER.test(content)) {
+    if (line === FORM_FEED) {
       separator = 'pageBreak';
     } else if (content === '' || HORIZONTAL_RULE.test(content)) {
       if (separator === 'newline') separator = 'blankLine';
     } else {
-      const lines = paragraphs.at(-1) ?? [];
-      const previousLine = lines.at(-1);
-      if (previousLine !== undefined && isContinuation(previousLine, line, separator)) lines.push(line);
+      const lines = paragraphs.at(-1);
+      if (lines && isContinuation(lines, line, separator)) lines.push(line);
       else paragraphs.push([line]);
       separator = 'newline';
     }
@@ -31,12 +35,15 @@ export function unwrapLines(text: string): string[] {
   return paragraphs.map(joinLines);
 }
 
-function isContinuation(previousLine: string, line: string, separator: LineSeparator): boolean {
-  if (previousLine.trim() === 'THE WHITE HOUSE,') return true;
-  if (separator === 'blankLine') return false;
+function isContinuation(paragraphLines: string[], line: string, separator: LineSeparator): boolean {
+  const previousLine = paragraphLines.at(-1) ?? '';
+  if (DETACHED_OPENING.test(previousLine.trim())) return true;
 
   const endsClause = CLAUSE_END.test(previousLine.trimEnd());
   const startsWithMarker = PARAGRAPH_MARKER.test(line.trimStart());
+  const endsMidSentence = / [a-z]+$/.test(previousLine.trimEnd()) && !endsClause;
+  if (separator === 'blankLine')
+    return endsMidSentence && !startsWithMarker && isLineFull(previousLine, line);
   // A wrapped line keeps its trailing space, except at the end of a page.
   if (separator === 'newline' && /\S $/.test(previousLine)) {
     const isIndented = line.search(/\S/) > previousLine.search(/\S/);
@@ -44,7 +51,13 @@ function isContinuation(previousLine: string, line: string, separator: LineSepar
   }
   if (endsClause && startsWithMarker) return false;
   if (UNSPACED_WRAP.test(previousLine) || /^ *[a-z]/.test(line)) return true;
-  return isLineFull(previousLine, line) && !endsClause;
+  // A number after a period continues a citation: "5 U.S.C." and "301".
+  if (endsClause) return /^ *\d/.test(line);
+  // The last line of a page can be short, but a heading or a list entry is not wrapped.
+  return (
+    isLineFull(previousLine, line) ||
+    (separator === 'pageBreak' && (paragraphLines.length > 1 || endsMidSentence))
+  );
 }
 
 function isLineFull(line: string, nextLine: string): boolean {
