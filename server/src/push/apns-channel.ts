@@ -52,8 +52,8 @@ export class ApnsChannel implements PushChannel {
     return failure ? classifyFailure(failure) : { outcome: 'sent' };
   }
 
-  closeConnections(): Promise<void> {
-    // `shutdown` is declared to return a promise, but reports completion only through its callback.
-    return new Promise((resolve) => void this.provider.shutdown(resolve));
+  async closeConnections(): Promise<void> {
+    // The callback form of `shutdown` never completes after a connection error.
+    await this.provider.shutdown();
   }
 }

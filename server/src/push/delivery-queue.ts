@@ -2,6 +2,7 @@ import { Injectable, Logger, type OnModuleInit } from '@nestjs/common';
 import PgBoss from 'pg-boss';
 import type { EntityManager } from 'typeorm';
 import { ServerConfig } from '../config/server-config.js';
+import { getErrorMessage } from '../utils/error-message.js';
 import type { DeliveryBatch } from './deliveries.repository.js';
 import { DeliveryService } from './delivery.service.js';
 
@@ -68,7 +69,7 @@ export class DeliveryQueue implements OnModuleInit {
       await this.deliveryService.deliverBatch(job.data);
     } catch (error) {
       // pg-boss stores the thrown error, and the properties of a query error include tokens and installIds.
-      const { message } = error as Error;
+      const message = getErrorMessage(error);
       this.logger.warn(`Delivery job failed. ${message}`);
       throw new Error(message);
     }
