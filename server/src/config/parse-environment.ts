@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { formatIssues } from '../utils/error-message.js';
 
 export type Environment = Record<string, string | undefined>;
 
@@ -15,7 +16,5 @@ export function parseEnvironment<Schema extends z.ZodType>(
     error: (issue) => (issue.input === undefined ? 'is required' : undefined),
   });
   if (result.success) return result.data;
-
-  const problems = result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
-  throw new ConfigurationError(`Invalid configuration. ${problems.join('; ')}`);
+  throw new ConfigurationError(`Invalid configuration. ${formatIssues(result.error)}`);
 }

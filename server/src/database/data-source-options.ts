@@ -10,16 +10,17 @@ import { EmbeddingEntity } from '../relations/embedding.entity.js';
 import { RelationEntity } from '../relations/relation.entity.js';
 import { TextRelationsEntity } from '../relations/text-relations.entity.js';
 import { SummaryEntity } from '../summaries/summary.entity.js';
-import type { DatabaseConfig } from './database-config.js';
+import { CONNECTION_TIMEOUT_MS, type DatabaseConfig } from './database-config.js';
 import { CreateOrderTables1799523883885 } from './migrations/1799523883885-create-order-tables.js';
 import { StoreEmbeddingNeighbors1799524108503 } from './migrations/1799524108503-store-embedding-neighbors.js';
 import { CreatePushTables1799524118194 } from './migrations/1799524118194-create-push-tables.js';
+import { AddOrderTextStatus1799524200000 } from './migrations/1799524200000-add-order-text-status.js';
 
 export function createDataSourceOptions({ url, schema }: DatabaseConfig): DataSourceOptions {
   return {
     type: 'postgres',
     url,
-    connectTimeoutMS: 10_000,
+    connectTimeoutMS: CONNECTION_TIMEOUT_MS,
     installExtensions: false,
     extra: { options: `-c search_path=${schema}` },
     entities: [
@@ -39,6 +40,7 @@ export function createDataSourceOptions({ url, schema }: DatabaseConfig): DataSo
       CreateOrderTables1799523883885,
       StoreEmbeddingNeighbors1799524108503,
       CreatePushTables1799524118194,
+      AddOrderTextStatus1799524200000,
     ],
   };
 }

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { type Environment, parseEnvironment } from '../config/parse-environment.js';
 
+export const CONNECTION_TIMEOUT_MS = 10_000;
+
 const databaseEnvironmentSchema = z.object({ DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }) });
 
 export interface DatabaseConfig {

@@ -2,9 +2,9 @@ import { type BeforeApplicationShutdown, Logger, Module } from '@nestjs/common';
 import PgBoss from 'pg-boss';
 import { DataSource } from 'typeorm';
 import { ServerConfig } from '../config/server-config.js';
+import { CONNECTION_TIMEOUT_MS } from '../database/database-config.js';
 import { getErrorMessage } from '../utils/error-message.js';
 
-const CONNECTION_TIMEOUT_MS = 10_000;
 const MAX_CONNECTION_COUNT = 4;
 /** Below the 10 s that Docker allows between SIGTERM and SIGKILL. */
 const SHUTDOWN_TIMEOUT_MS = 8000;

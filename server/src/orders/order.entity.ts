@@ -44,6 +44,10 @@ export class OrderEntity {
   @Column('jsonb')
   textSource!: TextSource;
 
+  /** The outcome of downloading `textSource`. The text of an earlier source stays until this is `stored`. */
+  @Column('text', { default: 'pending' })
+  textStatus!: 'pending' | 'stored' | 'failed';
+
   @Column('text', { default: 'none_recorded' })
   legalStatus!: LegalStatus;
 

@@ -1,0 +1,25 @@
+import { ConsoleLogger, type INestApplicationContext } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
+import { AppModule } from '../app.module.js';
+import { loadServerConfig } from '../config/server-config.js';
+import { createProductionAdapters } from '../production-adapters.js';
+import { runCommand } from './run-command.js';
+
+/** Runs an operator command with the production services, without the HTTP server or the scheduler. */
+export function runWithContext(main: (context: INestApplicationContext) => Promise<void>): Promise<void> {
+  return runCommand(async () => {
+    const config = { ...loadServerConfig(process.env), isPipelineEnabled: false };
+    const appModule = AppModule.forRoot(config, createProductionAdapters(process.env));
+    // Logging starts after initialization, so the output has only the command's own lines.
+    const context = await NestFactory.createApplicationContext(appModule, {
+      logger: false,
+      abortOnError: false,
+    });
+    context.useLogger(new ConsoleLogger());
+    try {
+      await main(context);
+    } finally {
+      await context.close();
+    }
+  });
+}

@@ -1,0 +1,32 @@
+import { NestFactory } from '@nestjs/core';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import compression from 'compression';
+import helmet from 'helmet';
+import type { Adapters } from './adapters.module.js';
+import { AppModule } from './app.module.js';
+import type { ServerConfig } from './config/server-config.js';
+
+const MAX_BODY_SIZE = '8kb';
+/** Above the size of a sync without changes, the most frequent response, where compression saves one packet. */
+const MIN_COMPRESSED_SIZE = '3kb';
+const PREFLIGHT_MAX_AGE_SECONDS = 7200;
+
+/** Returns the configured application, not yet listening. */
+export async function createApp(config: ServerConfig, adapters: Adapters): Promise<NestExpressApplication> {
+  const app = await NestFactory.create<NestExpressApplication>(AppModule.forRoot(config, adapters), {
+    bodyParser: false,
+    // A startup error is thrown to the caller instead of being logged with its stack trace.
+    abortOnError: false,
+    bufferLogs: true,
+    autoFlushLogs: false,
+  });
+  app.flushLogs();
+
+  app.set('trust proxy', config.trustedProxyCount);
+  app.use(helmet());
+  // The API has no cookies or credentials, so any origin may call it.
+  app.enableCors({ methods: ['GET', 'POST', 'DELETE'], maxAge: PREFLIGHT_MAX_AGE_SECONDS });
+  app.use(compression({ threshold: MIN_COMPRESSED_SIZE }));
+  app.useBodyParser('json', { limit: MAX_BODY_SIZE });
+  return app;
+}

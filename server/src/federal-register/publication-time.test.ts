@@ -1,0 +1,10 @@
+import { expect, test } from 'vitest';
+import { getPublishedAt } from './publication-time.js';
+
+test.each([
+  ['standard time', '2030-03-08', '2030-03-08T11:00:00.000Z'],
+  ['daylight time', '2030-03-11', '2030-03-11T10:00:00.000Z'],
+  ['the daylight time rules before 2007', '2001-03-20', '2001-03-20T11:00:00.000Z'],
+])('an issue is published at 06:00 New York time under %s', (_name, date, expected) => {
+  expect(getPublishedAt(date).toISOString()).toBe(expected);
+});
