@@ -28,7 +28,7 @@ const ANCHOR_SOURCES: [keyof AnchorDates, string][] = [
   [
     'signingDate',
     `(?:(?:the )?date of )?(?:(?:the )?(?:issuance|signing|signature) of )?${THIS_ORDER}(?!['’]| (?:takes|becomes|is|expires|terminates) )` +
-      `|(?:the date )?${THIS_ORDER} is (?:signed|issued)|the date hereof|today`,
+      `|(?:the date )?${THIS_ORDER} is (?:signed|issued)|the date (?:hereof|of signature(?! of| by))|today`,
   ],
 ];
 

@@ -55,7 +55,7 @@ function findOccurrences(
         kind,
         canBeRetroactive = false,
         isOrderEffectiveDate = false,
-      } = findDateCue(sentence.text, offset) ?? {};
+      } = findDateCue(sentence.text, offset, isRelative) ?? {};
       if (!kind) return [];
 
       const { paragraphIndex, startOffset } = sentence.span;

@@ -1,4 +1,4 @@
-import { findQuotedParagraphs } from './find-quoted-paragraphs.js';
+import { findQuotedParagraphs, isAmendmentLeadIn } from './find-quoted-paragraphs.js';
 import type { Paragraph } from './order-text.schema.js';
 import { advanceOutline, type OutlineLevel, parseMarker, skipToMarker } from './outline.js';
 import { isDateline } from './print-markers.js';
@@ -14,7 +14,8 @@ const SECTION_HEADING =
   /^(?:Section|Sect?|SECTION|SEC)\.? ?(\d{1,4}(?:[.-]\d{1,4})?)(?:\.(?!\d)| (?=[A-Z]))|^(\d{1,2}(?:-\d{1,4}|\.\d{1,2}))\.(?!\d)/;
 
 /** Consecutive markers, as in "(a)(1)". A first item may also follow a short heading: "Definitions. (a)". */
-const LEADING_MARKER = / ?\((\w{1,8})\)|^([a-z])\.(?= )| ?[A-Z\d](?:\.S\.|[^.:]){0,400}\. ?\(([aiA1])\)/gy;
+const LEADING_MARKER =
+  / ?\((\w{1,8})\)|^([a-z])\.(?= )| ?[A-Z\d](?:\.S\.|[^.]){0,400}?(?:\.|(?<=[A-Z]\w{1,20}):) ?\(([aiA1])\)/gy;
 
 const PART_HEADING = /^(?:PART|Part) [\dIVX]+(?:[.:—-]| [A-Z—-])/;
 const SENTENCE_FRAGMENT_ITEM = /^\(\w+\) [a-z]/;
@@ -40,7 +41,10 @@ export function labelSections(paragraphTexts: string[]): Paragraph[] {
     const followsLeadIn = previousText.endsWith(':');
     const { sectionNumber, markers = [] } = numberings[index] ?? {};
     if (sectionNumber) {
-      if (currentSection && (followsLeadIn || !isNextSection(currentSection, sectionNumber))) {
+      if (
+        currentSection &&
+        (isAmendmentLeadIn(previousText) || !isNextSection(currentSection, sectionNumber))
+      ) {
         return { text, sectionLabel: formatLabel(currentSection, outline) };
       }
       currentSection = sectionNumber;
@@ -80,9 +84,9 @@ function parseNumbering(paragraphText: string): Numbering {
   return { sectionNumber: heading?.[1] ?? heading?.[2], markers };
 }
 
-/** Tolerates one repeated or skipped number. Orders with parts jump to the next hundred: 104, 201. */
+/** Tolerates one repeated or skipped number. Numbers that include a part ("201", "2-201") can jump. */
 function isNextSection(currentSection: string, sectionNumber: string): boolean {
-  if (sectionNumber.includes('-')) return true;
+  if (`${currentSection}${sectionNumber}`.includes('-')) return true;
   const nextNumber = parseInt(sectionNumber, 10);
   const increment = nextNumber - parseInt(currentSection, 10);
   return increment >= 0 && (increment <= 2 || nextNumber > 100);

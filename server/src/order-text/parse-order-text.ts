@@ -23,7 +23,7 @@ const GPO_LAYOUT = { closingTag: '</pre>', readBlocks: readGpoBlocks };
 const PRINTED_DOCUMENT_NUMBER = /FR\s+Doc(?:\.|\s+No:)?\s*([\w\p{Pd}]+)/gu;
 
 /** A title has no section number, no closing punctuation and no long word in lower case. */
-const BODY_PARAGRAPH = /^Section 1\b|[.,:;—]”?$| [a-z]{5}/;
+const BODY_PARAGRAPH = /^Section 1\b|[.:;—]”?$| [a-z]{5}/;
 
 /** Parses a downloaded body. Throws `InvalidOrderTextError` unless it is the whole text of `documentNumber`. */
 export function parseOrderText(

@@ -7,7 +7,8 @@ const NON_TAG_BRACKET = /<(?!\/?(?:a|span|sup|inf)[ >])/gi;
 const HEADER_END = /\[FR Doc No: [^\]\n]{1,40}\]/;
 
 /** The line "Executive Order 90001 of March 1, 2030" ends the masthead and the cover pages. */
-const ORDER_HEADING = /^Executive Order (?:(?:No\. )?\d+ +)?(?:of\b|[A-Z][a-z]+ \d)[^.:;]*$/;
+const ORDER_HEADING = /^Executive Order (?:(?:No\. )?\d+ +)?(?:of\b|[A-Z][a-z]+ \d)/;
+const HEADING_AND_TITLE_BLOCK_COUNT = 2;
 
 /** After these words, a line of the same form cites another order. */
 const BODY_START = /^Section 1\.|vested in me/;
@@ -19,11 +20,19 @@ const FILING_LINE = /(?:\[|^ {0,30})FR Doc\.? [A-Z\d-]+(?= *$| Filed)/m;
 export function readGpoBlocks(html: string): string[] {
   const text = readPreformattedText(html);
   const [documentText = ''] = text.split(FILING_LINE, 1);
-  const blocks = unwrapLines(documentText.split(HEADER_END).at(-1) ?? '');
-  const headingIndex = blocks.findIndex((block) => ORDER_HEADING.test(block) || BODY_START.test(block));
-  const hasHeading = ORDER_HEADING.test(blocks[headingIndex] ?? '');
-  const titleIndex = hasHeading ? headingIndex + 1 : -1;
-  return blocks.slice(titleIndex + 1);
+  const lines = (documentText.split(HEADER_END).at(-1) ?? '').split('\n');
+  const headingIndex = findHeadingIndex(lines);
+  if (headingIndex === undefined) return unwrapLines(lines.join('\n'));
+  return unwrapLines(lines.slice(headingIndex).join('\n')).slice(HEADING_AND_TITLE_BLOCK_COUNT);
+}
+
+function findHeadingIndex(lines: string[]): number | undefined {
+  for (const [index, line] of lines.entries()) {
+    if (BODY_START.test(line.trim())) break;
+    const continuesPreviousLine = /\w $/.test(lines[index - 1] ?? '');
+    if (ORDER_HEADING.test(line.trim()) && !continuesPreviousLine) return index;
+  }
+  return undefined;
 }
 
 function readPreformattedText(html: string): string {

@@ -11,7 +11,7 @@ const BOUNDARY_CANDIDATE =
 
 /** Abbreviations that precede a name or a number, and therefore do not end a sentence. */
 const PREFIX_ABBREVIATION =
-  /\b(?:Secs?|secs?|Nos?|Pub|Stat|Fed|Reg|Supp|Exec|Proc|Art|Ch|Pt|Vol|Doc|Rev|Res|Rep|Sen|Cong|Cir|Ct|Dept|Mil|Evid|Crim|Civ|Mr|Mrs|Ms|Dr|St|Mt|Ft|Gen|Adm|Col|Lt|Sgt|Hon|vs?|[Cc]f|e\.g|i\.e|a\.k\.a)\.$/;
+  /\b(?:Sec[st]?|secs?|Div|Nos?|Pub|Stat|Fed|Reg|Supp|Exec|Proc|Art|Ch|Pt|Vol|Doc|Rev|Res|Rep|Sen|Cong|Cir|Ct|Dept|Mil|Evid|Crim|Civ|Mr|Mrs|Ms|Dr|St|Mt|Ft|Gen|Adm|Col|Lt|Sgt|Hon|vs?|[Cc]f|e\.g|i\.e|a\.k\.a)\.$/;
 
 /** Initials and abbreviations that can also be the last word of a sentence. */
 const AMBIGUOUS_ABBREVIATION =
@@ -22,7 +22,7 @@ const SENTENCE_OPENER =
 
 /** "Sec. 3.", "Part II.", "1-101." or "(b).", as the whole of the text since the last boundary. */
 const SECTION_NUMBER =
-  /^[“‘"]?(?:(?:Section|Sec\.?|Part|PART|§) ?)?(?:\d[\d.-]{0,8}[A-Za-z]?|[IVX]{1,5}|[ivx]{1,5}|[A-Za-z]|\(\w{1,5}\))\.$/;
+  /^[“‘"]?(?:(?:Section\.?|Sect?\.?|Part|PART|§) ?)?(?:\d[\d.-]{0,8}[A-Za-z]?|[IVX]{1,5}|[ivx]{1,5}|[A-Za-z]|\(\w{1,5}\))\.$/;
 
 /** Bounds the work for each candidate, so that splitting is linear in the length of the text. */
 const CONTEXT_LENGTH = 24;

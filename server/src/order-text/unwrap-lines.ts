@@ -2,6 +2,7 @@
 type LineSeparator = 'newline' | 'blankLine' | 'pageBreak';
 
 const MAX_LINE_LENGTH = 71;
+const BODY_INDENT = 16;
 const PAGE_MARKER = / ?\[\[Page \w+\]\]/g;
 const FORM_FEED = '\f';
 
@@ -46,13 +47,21 @@ function isContinuation(paragraphLines: string[], line: string, separator: LineS
     return endsMidSentence && !startsWithMarker && isLineFull(previousLine, line);
   // A wrapped line keeps its trailing space, except at the end of a page.
   if (separator === 'newline' && /\S $/.test(previousLine)) {
-    const isIndented = line.search(/\S/) > previousLine.search(/\S/);
+    const isIndented = line.search(/\S/) > Math.min(previousLine.search(/\S/), BODY_INDENT);
     return !(endsClause && startsWithMarker && (isIndented || !isLineFull(previousLine, line)));
   }
   if (endsClause && startsWithMarker) return false;
   if (UNSPACED_WRAP.test(previousLine) || /^ *[a-z]/.test(line)) return true;
   // A number after a period continues a citation: "5 U.S.C." and "301".
-  if (endsClause) return /^ *\d/.test(line);
+  if (endsClause && /^ *\d/.test(line)) return true;
+  // A sentence that fills the last line of a page rarely ends its paragraph too.
+  if (endsClause)
+    return (
+      separator === 'pageBreak' &&
+      previousLine.endsWith('.') &&
+      line.search(/[A-Z][a-z ]/) === BODY_INDENT &&
+      isLineFull(previousLine, line)
+    );
   // The last line of a page can be short, but a heading or a list entry is not wrapped.
   return (
     isLineFull(previousLine, line) ||
