@@ -45,11 +45,11 @@ const GROUP_KEYWORDS: Record<AffectedGroupId, RegExp> = {
 
 /** The first rule that matches the title decides. */
 const SCORE_RULES: [pattern: RegExp, score: ImpactScore][] = [
+  [/succession|amend|designat|medal|closing|rates of pay|delegati|continuance/i, 1],
   [
-    /succession|amendments? to executive|amending executive|medal|closing|rates of pay|delegati|continuance/i,
-    1,
+    /council|commission|committee|task force|board|initiative|blocking|working group|establish|advisory|partnership|review|sanction/i,
+    2,
   ],
-  [/council|commission|committee|task force|board|initiative|blocking|working group/i, 2],
   [/reciprocal|rescission|regulat|government efficiency|federal workforce/i, 5],
   [/tariff|duties|contract|border|immigra|health ?care|energy|prohibiting/i, 4],
 ];

@@ -1,5 +1,5 @@
 import type { ChatMessage, Completion, LanguageModel } from '../src/summaries/language-model.js';
-import { splitWords } from '../src/summaries/plain-text.js';
+import { splitWords } from '../src/summaries/words.js';
 import type { NumberedSentence } from '../src/summaries/summary-prompt.js';
 import { type ReplyStatement, SUMMARY_LIMITS, type SummaryReply } from '../src/summaries/summary-reply.js';
 import { classifyByKeywords } from './classify-by-keywords.js';

@@ -2,6 +2,7 @@ import { APIError, type OpenAI } from 'openai';
 import { zodResponseFormat } from 'openai/helpers/zod';
 import { z } from 'zod';
 import { type Environment, parseEnvironment } from '../config/parse-environment.js';
+import { getErrorMessage } from '../utils/error-message.js';
 import {
   type ChatMessage,
   type Completion,
@@ -84,13 +85,13 @@ class OpenAiLanguageModel implements LanguageModel {
       );
     } catch (error) {
       signal?.throwIfAborted();
-      const { name, message } = error as Error;
       const isAmbiguous =
-        name === 'TimeoutError' || (error instanceof APIError && AMBIGUOUS_STATUSES.has(error.status));
+        (error as Error).name === 'TimeoutError' ||
+        (error instanceof APIError && AMBIGUOUS_STATUSES.has(error.status));
       const ErrorClass = isAmbiguous ? AmbiguousFailureError : ModelUnavailableError;
-      throw new ErrorClass(`Request for model "${this.name}" at LLM_BASE_URL failed: ${message}`, {
-        cause: error,
-      });
+      throw new ErrorClass(
+        `Request for model "${this.name}" at LLM_BASE_URL failed: ${getErrorMessage(error)}`,
+      );
     }
   }
 

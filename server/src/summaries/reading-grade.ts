@@ -1,6 +1,6 @@
 import { syllable } from 'syllable';
 import { splitSentences } from '../order-text/split-sentences.js';
-import { splitWords } from './plain-text.js';
+import { splitWords } from './words.js';
 
 /** Returns the Flesch-Kincaid grade of `statements` read as one text. A number counts as one syllable. */
 export function calculateReadingGrade(statements: { text: string }[]): number {

@@ -1,12 +1,12 @@
 import { Injectable, Logger } from '@nestjs/common';
 import { DataSource, type ObjectLiteral } from 'typeorm';
 import { Clock } from '../clock/clock.js';
+import { normalizeText } from '../order-text/normalize-text.js';
 import { OrderTextEntity } from '../order-text/order-text.entity.js';
 import { OrderChangesService } from '../orders/order-changes.service.js';
 import { OrderEntity } from '../orders/order.entity.js';
 import { generateSummary, type SummaryResult } from './generate-summary.js';
 import { LanguageModel } from './language-model.js';
-import { normalizeLine } from './plain-text.js';
 import { SummaryEntity } from './summary.entity.js';
 import { PROMPT_VERSION } from './summary-instructions.js';
 
@@ -74,7 +74,7 @@ export class SummariesService {
     return {
       documentNumber,
       content: 'content' in result ? result.content : null,
-      failureReason: 'failureReason' in result ? normalizeLine(result.failureReason) : null,
+      failureReason: 'failureReason' in result ? normalizeText(result.failureReason) : null,
       attemptCount: result.attemptCount,
       model: this.languageModel.name,
       promptVersion: PROMPT_VERSION,

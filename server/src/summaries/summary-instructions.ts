@@ -89,7 +89,7 @@ List a group only when the order changes its rights, duties, money or services, 
 Reply with one JSON object and nothing else, with these keys:
 - summary: one item per sentence, to be read as one paragraph. Usually 4 to 8 sentences and 60 to 110 words; 1 to 3 sentences for a very short order; never more than ${SUMMARY_LIMITS.summaryWordCount} words.
 - provisions: up to ${SUMMARY_LIMITS.provisionCount} specifics that the summary does not already give, such as deadlines, amounts, duties and exceptions. Each is one plain sentence of up to 25 words that makes sense alone. A very short order may have none.
-- impactRationale: one plain sentence on whom or what the order reaches, of about 100 characters and never more than ${SUMMARY_LIMITS.rationaleLength}. Do not mention the score.
+- impactRationale: one plain sentence on whom or what the order reaches, of about 100 characters and never more than ${SUMMARY_LIMITS.rationaleLength}. Use no numbers, and do not mention the score.
 - impactScore: an integer from 1 to 5.
 - topics, affectedGroups: ids from the lists above.
 

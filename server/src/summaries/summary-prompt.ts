@@ -1,6 +1,6 @@
+import { normalizeText } from '../order-text/normalize-text.js';
 import type { OrderEntity } from '../orders/order.entity.js';
 import type { ChatMessage } from './language-model.js';
-import { normalizeLine } from './plain-text.js';
 import { SUMMARY_INSTRUCTIONS } from './summary-instructions.js';
 
 export type OrderRecord = Pick<OrderEntity, 'title' | 'eoNumber' | 'signingDate' | 'publicationDate'>;
@@ -31,7 +31,7 @@ const IMAGES_NOTE =
 
 /** Removes line breaks and replaces brackets, so that outside text can form no tag and no sentence number. */
 function escapeText(text: string): string {
-  return normalizeLine(text)
+  return normalizeText(text)
     .replaceAll('<', '‹')
     .replaceAll('>', '›')
     .replaceAll('[', '(')

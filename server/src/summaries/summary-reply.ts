@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { normalizeLine } from './plain-text.js';
+import { normalizeText } from '../order-text/normalize-text.js';
 import { impactScoreSchema } from './summary.schema.js';
 import { affectedGroupIdSchema, topicIdSchema } from './taxonomy.js';
 
@@ -39,7 +39,7 @@ function parseEmbeddedJson(content: string): unknown {
   const json = answer.slice(answer.indexOf('{'), answer.lastIndexOf('}') + 1);
   try {
     return JSON.parse(json, (_key, value: unknown) =>
-      typeof value === 'string' ? normalizeLine(value) : value,
+      typeof value === 'string' ? normalizeText(value) : value,
     );
   } catch {
     return undefined;

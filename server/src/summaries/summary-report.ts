@@ -1,7 +1,7 @@
 import type { EntityManager } from 'typeorm';
 import { OrderTextEntity } from '../order-text/order-text.entity.js';
 import { OrderEntity } from '../orders/order.entity.js';
-import { countWords } from './plain-text.js';
+import { countWords } from './words.js';
 import { calculateReadingGrade } from './reading-grade.js';
 import { SummaryEntity } from './summary.entity.js';
 import { impactScoreSchema } from './summary.schema.js';

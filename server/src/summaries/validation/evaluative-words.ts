@@ -1,4 +1,4 @@
-import { splitWords } from '../plain-text.js';
+import { splitWords } from '../words.js';
 import { removeQuotations } from './quotations.js';
 
 /** Words with a common neutral sense ("essential staff", "major disaster", "fair housing") are not listed. */
@@ -15,11 +15,14 @@ const EVALUATIVE_WORDS = splitWords(`
 
 /** Fixed terms of law and policy, in which the word classifies something and does not judge it. */
 const TERMS_OF_ART = [
-  'critical (?:infrastructure|mineral|material|habitat|technolog|and emerging|suppl|software|medicine|input|good|care|access|race theory)',
-  'historic(?:ally)? (?:black|preservation|site|place|propert|building|district|landmark|trail|monument)',
+  'critical (?:infrastructure|mineral|material|habitat|technolog|and emerging|sector|suppl|software|medicine|input|good|care|access|race theory)',
+  'historically',
+  'historic (?:and cultural|preservation|site|place|propert|building|district|landmark|trail|monument)',
   'extreme (?:weather|heat|cold|poverty)',
   'harmful (?:algal|algae|interference)',
   'unfair (?:labor|trade) practice',
+  'reckless disregard',
+  'vital (?:record|statistic)',
   'dangerous (?:goods|weapon)',
   '(?:national|natural) landmark',
 ];

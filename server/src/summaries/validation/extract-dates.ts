@@ -1,7 +1,6 @@
+import { MONTH_NAMES } from '../../order-text/month-names.js';
 import type { Figure } from './figure.js';
 
-const MONTH_NAMES =
-  'January February March April May June July August September October November December'.split(' ');
 const MONTH_ABBREVIATIONS = MONTH_NAMES.map((name) => name.slice(0, 3));
 
 const MONTH = String.raw`(?<month>(?:${MONTH_NAMES.join('|')})\b|(?:${MONTH_ABBREVIATIONS.join('|')}|Sept)\b\.?)`;
@@ -13,7 +12,8 @@ const DATE_PATTERNS = [
   String.raw`${YEAR}-(?<month>\d\d)-${DAY}`,
   String.raw`(?<month>\d{1,2})/${DAY}/${YEAR}`,
   `${MONTH} ${DAY}(?:,? ${YEAR})?`,
-  `${DAY} (?:day of |of )?${MONTH}(?:,? ${YEAR})?`,
+  // Only an ordinal takes "of": the number in "Directive 21 of June 5" is not a day.
+  `${DAY}(?:(?<=[a-z])(?: day)? of)? ${MONTH}(?:,? ${YEAR})?`,
   `${MONTH},? (?:of )?${YEAR}`,
   // Without a preposition, "May" and "March" can be ordinary words.
   String.raw`(?<=\b(?:[Ii]n|[Bb]y|of|to|from|until|through|[Ee]ach|[Ee]very) )${MONTH}`,

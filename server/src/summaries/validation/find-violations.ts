@@ -1,4 +1,4 @@
-import { countWords } from '../plain-text.js';
+import { countWords } from '../words.js';
 import { formatRecord, type NumberedSentence, type SummarySource } from '../summary-prompt.js';
 import { type ReplyStatement, SUMMARY_LIMITS, type SummaryReply } from '../summary-reply.js';
 import { findEvaluativeWords } from './evaluative-words.js';

@@ -21,6 +21,7 @@ test.each([
   ['by Sept. 30, 2031', 'until September\u00a030, 2031'],
   ['by September 30th', 'the 30th day of September, 2031'],
   ['in September 2031', 'September 30, 2031'],
+  ['Harbor Directive 21', 'Harbor Directive 21 of June 2029'],
   ['in 2031', 'September 30, 2031'],
   ['on March 1, 2030', 'Signed: 2030-03-01'],
   ['its 250th year', '250 years of harbors'],

@@ -1,10 +1,10 @@
-import { normalizeLine } from '../plain-text.js';
+import { normalizeText } from '../../order-text/normalize-text.js';
 import { extractDates } from './extract-dates.js';
 import { extractQuantities } from './extract-quantities.js';
 import type { Figure } from './figure.js';
 
 function extractFigures(text: string): Figure[] {
-  const { dates, remainingText } = extractDates(normalizeLine(text).replace(/[\u2010\u2011]/g, '-'));
+  const { dates, remainingText } = extractDates(normalizeText(text).replace(/[\u2010\u2011]/g, '-'));
   return [...dates, ...extractQuantities(remainingText)];
 }
 
