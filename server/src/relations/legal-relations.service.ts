@@ -3,7 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { OrderChangesService } from '../orders/order-changes.service.js';
 import { OrderEntity } from '../orders/order.entity.js';
-import { DEFAULT_STATUS, deriveLegalStatuses } from './legal-status.js';
+import { deriveLegalStatuses } from './legal-status.js';
 import { SEQUENCE_COLUMNS } from './order-sequence.js';
 import { getPairKey } from './relation-keys.js';
 import { RelationEntity } from './relation.entity.js';
@@ -89,7 +89,7 @@ export class LegalRelationsService {
   ): Promise<string[]> {
     const statuses = deriveLegalStatuses(orders, legalRelations);
     const changes = orders.flatMap(({ documentNumber, legalStatus, statusCause }) => {
-      const status = statuses.get(documentNumber) ?? DEFAULT_STATUS;
+      const status = statuses.get(documentNumber);
       return isDeepStrictEqual(status, { legalStatus, statusCause }) ? [] : [{ documentNumber, ...status }];
     });
     if (changes.length > 0) await manager.query(UPDATE_STATUSES, [JSON.stringify(changes)]);

@@ -6,8 +6,6 @@ interface DerivedStatus {
   statusCause: StatusCause | null;
 }
 
-export const DEFAULT_STATUS: DerivedStatus = { legalStatus: 'none_recorded', statusCause: null };
-
 /** A higher rank wins. Within one rank the latest acting order wins. */
 const STATUS_RANKS: Record<LegalStatus, number> = {
   none_recorded: 0,
@@ -23,7 +21,7 @@ export function isRepeal(type: RelationType): boolean {
   return type === 'revokes' || type === 'supersedes';
 }
 
-/** Returns statuses by document number. An order without an entry has `DEFAULT_STATUS`. */
+/** Returns the status of every order, by document number. */
 export function deriveLegalStatuses(
   orders: SequencedOrder[],
   relations: Relation[],
@@ -31,29 +29,42 @@ export function deriveLegalStatuses(
   const orderIndexes = new Map(
     orders.toSorted(compareOrders).map((order, index) => [order.documentNumber, index]),
   );
-  const causesByPrecedence = relations
-    .map((relation) => ({
-      ...relation,
-      legalStatus: getResultingStatus(relation),
-      orderIndex: orderIndexes.get(relation.fromDoc) ?? 0,
-    }))
-    .sort(
-      (first, second) =>
-        STATUS_RANKS[second.legalStatus] - STATUS_RANKS[first.legalStatus] ||
-        second.orderIndex - first.orderIndex ||
-        Number(second.source === 'text') - Number(first.source === 'text') ||
-        first.type.localeCompare(second.type, 'en'),
-    );
+  const getOrderIndex = (relation: Relation) => orderIndexes.get(relation.fromDoc) ?? 0;
+  const getRank = (relation: Relation) => STATUS_RANKS[getResultingStatus(relation)];
+  const rankedRelations = relations.toSorted(
+    (first, second) =>
+      getRank(second) - getRank(first) ||
+      getOrderIndex(second) - getOrderIndex(first) ||
+      Number(second.source === 'text') - Number(first.source === 'text') ||
+      Number(second.type === 'revokes') - Number(first.type === 'revokes'),
+  );
 
-  const statuses = new Map<string, DerivedStatus>();
-  for (const { toDoc, legalStatus, fromDoc, fromEoNumber, source } of causesByPrecedence) {
-    if (toDoc === null || legalStatus === 'none_recorded' || statuses.has(toDoc)) continue;
-    statuses.set(toDoc, {
-      legalStatus,
-      statusCause: { documentNumber: fromDoc, eoNumber: fromEoNumber, source },
-    });
+  const incomingRelations = new Map<string, Relation[]>(orders.map((order) => [order.documentNumber, []]));
+  for (const relation of rankedRelations) {
+    if (relation.toDoc) incomingRelations.get(relation.toDoc)?.push(relation);
   }
-  return statuses;
+  return new Map(
+    [...incomingRelations].map(([documentNumber, incoming]) => [documentNumber, selectStatus(incoming)]),
+  );
+}
+
+function selectStatus(rankedRelations: Relation[]): DerivedStatus {
+  const [deciding] = rankedRelations;
+  const legalStatus = deciding ? getResultingStatus(deciding) : 'none_recorded';
+  if (!deciding || legalStatus === 'none_recorded') return { legalStatus, statusCause: null };
+
+  const { fromDoc, fromEoNumber, source } = findRepealInText(rankedRelations, legalStatus) ?? deciding;
+  return { legalStatus, statusCause: { documentNumber: fromDoc, eoNumber: fromEoNumber, source } };
+}
+
+/** When a note repeats a repeal that an earlier order's text made, it usually credits the wrong order. */
+function findRepealInText(rankedRelations: Relation[], legalStatus: LegalStatus): Relation | undefined {
+  if (legalStatus !== 'revoked' && legalStatus !== 'superseded') return undefined;
+  for (const relation of rankedRelations) {
+    if (getResultingStatus(relation) !== legalStatus) break;
+    if (relation.source === 'text') return relation;
+  }
+  return undefined;
 }
 
 function getResultingStatus({ type, isPartial }: Relation): LegalStatus {

@@ -1,8 +1,5 @@
-import dayjs from 'dayjs';
-import customParseFormat from 'dayjs/plugin/customParseFormat.js';
+import { MONTH_NAMES } from '../../order-text/month-names.js';
 import type { LegalRelationType } from '../relation.schema.js';
-
-dayjs.extend(customParseFormat);
 
 export interface NoteReference {
   eoNumber: number;
@@ -15,7 +12,7 @@ export interface NoteReference {
 }
 
 const LABEL = /\b([a-z][a-z ()]{1,50}):/i;
-const PARTIAL_MARKER = /\bin part\b|\bpartial/i;
+const PARTIAL_MARKER = /\bin part\b|\bpartial|\(sec/i;
 
 /** The first match decides. Other labels ("See", "Note", "Suspends") give no relation. */
 const LABEL_TYPES: [RegExp, LegalRelationType][] = [
@@ -55,14 +52,16 @@ function parseLabelledEntries(label: string, body: string): NoteReference[] {
     .flatMap((entry) => [...entry.matchAll(REFERENCE)])
     .map((match) => match.groups ?? {})
     .filter(({ prefix, year }) => prefix ?? year)
-    .map(({ eoNumber, month, day, year, qualifier = '' }) => {
-      const date = dayjs(`${month} ${Number(day)} ${year}`, 'MMMM D YYYY', true);
-      return {
-        eoNumber: Number(eoNumber),
-        date: date.isValid() ? date.format('YYYY-MM-DD') : null,
-        type,
-        isIncoming: /\bby\b/i.test(label),
-        isPartial: PARTIAL_MARKER.test(`${label} ${qualifier}`) || /^\(sec/i.test(qualifier),
-      };
-    });
+    .map(({ eoNumber, month, day, year, qualifier = '' }) => ({
+      eoNumber: Number(eoNumber),
+      date: formatDate(year, month, day),
+      type,
+      isIncoming: /\bby\b/i.test(label),
+      isPartial: PARTIAL_MARKER.test(`${label} ${qualifier}`),
+    }));
+}
+
+function formatDate(year = '', monthName = '', day = ''): string | null {
+  const month = MONTH_NAMES.indexOf(monthName) + 1;
+  return month > 0 ? `${year}-${String(month).padStart(2, '0')}-${day.padStart(2, '0')}` : null;
 }

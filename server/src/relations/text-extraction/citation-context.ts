@@ -3,20 +3,22 @@ import { CITATION_TOKEN } from './citations.js';
 const PROVISION_NOUN =
   '(?:(?:sub)?(?:sections?|paragraphs?|parts?)|secs?\\.|§§?|clauses?|sentences?|items?|schedules?|titles?|headings?|annex(?:es)?|appendix|attachments?|preamble|provisions?|proviso|portions?|text|definitions?|list|remainder)';
 const PROVISION_MODIFIER =
-  '(?:the|that|those|such|all|any|each|both|and|first|second|third|fourth|fifth|last|final|introductory|following|remaining|existing|current|certain|other|conflicting|inconsistent|two|three)';
+  '(?:the|that|those|such|all|any|each|both|and|first|second|third|fourth|fifth|last|final|introductory|following|remaining|new|applicable|(?:pre)?existing|current|certain|other|conflicting|inconsistent|two|three)';
 const PROVISION_NUMBER = String.raw`(?:[\d(][\w().–-]{0,24}|[IVX]{2,5}|[A-Z]|“”)`;
 const PROVISION_WORD = `(?:${PROVISION_NOUN}|${PROVISION_MODIFIER}|${PROVISION_NUMBER}|of|to|in|or|through)`;
+
+/** "section 2(a)" or "sections 3 and 4". */
+export const PROVISION_NAME = `${PROVISION_NOUN} ${PROVISION_NUMBER}(?:,? (?:and |through )?${PROVISION_NUMBER}){0,20}`;
 
 /** The words that narrow a citation: "the last sentence of section 2(a) of ", "the Annex to ". */
 export const PROVISION_PREFIX = `(?:${PROVISION_MODIFIER} ){0,5}${PROVISION_NOUN},? (?:${PROVISION_WORD},? ){0,30}(?:of|to|in|within) `;
 
 const CITED_PROVISION = `(?:${PROVISION_PREFIX})?${CITATION_TOKEN}`;
 const HISTORY_VERB =
-  '(?:amended|modified|revised|extended|continued|supplemented|expanded|superseded|reinstated)';
+  '(?:amended|modified|revised|extended|continued|supplemented|expanded|superseded|replaced|reinstated)';
 const HISTORY_START = `,? (?:and )?as (?:\\w+ ){0,2}${HISTORY_VERB} (?:\\w+ ){0,2}(?:by|in) ${CITED_PROVISION}`;
-const HISTORY_CONTINUATION =
-  `(?:, (?:by )?${CITED_PROVISION}){0,30},? and (?:(?:\\w+ ){0,2}${HISTORY_VERB} )?(?:by |in )?${CITED_PROVISION}` +
-  `(?!,? as ${HISTORY_VERB})`;
+const HISTORY_CONJUNCTION = ` and (?:(?:\\w+ ){0,2}${HISTORY_VERB} )?(?:by |in )?${CITED_PROVISION}(?!,? as ${HISTORY_VERB})`;
+const HISTORY_CONTINUATION = `(?:, (?:by )?${CITED_PROVISION}){0,30},?(?:${HISTORY_CONJUNCTION}){1,10}`;
 
 const SHORTEST_HISTORY = new RegExp(HISTORY_START, 'gi');
 const LONGEST_HISTORY = new RegExp(`${HISTORY_START}(?:${HISTORY_CONTINUATION})?`, 'gi');

@@ -11,21 +11,23 @@ const ORDER_PREFIX = String.raw`\b(?:Executive Orders?|Exec\. Order|E\. ?O\.s?|E
 /** "9001-A" is a different order from 9001, and has no integer number. */
 const ORDER_NUMBER = String.raw`(?:\d{4,5}|\d{1,2},\d{3})(?!\d|-[A-Z]\b)`;
 const LISTED_NOUN =
-  '(?:executive|presidential|prior|additional|federal|advisory|and|orders?|actions?|memoranda|directives|documents|proclamations|provisions|committees?)';
+  '(?:executive|presidential|prior|additional|federal|advisory|two|three|four|and|orders?|actions?|memoranda|directives|documents|proclamations|provisions|sections|portions|of|committees?)';
 
-/** A subsection marker such as "(b)" or "(iii)" is too short to match. */
-const PARENTHETICAL = / ?\((?![\da-z]{1,5}\))(?:[^()]|\([^()]{0,200}\)){1,600}\)/gi;
+/** Excludes subsection markers such as "(b)" and "(iii)". */
+const PARENTHETICAL = / ?\((?!(?:[\da-z]{1,5}|[A-Z]|[IVX]{2,4})\))(?:[^()]|\([^()]{0,200}\)){1,600}\)/g;
 
 /** Applied in order. Titles and dates go first, so that the numbers of a plural citation become adjacent. */
 const NOISE_REPLACEMENTS: [RegExp, string][] = [
   [/[{}]/g, ''],
   [/\s+/g, ' '],
   [/[“”"]x*[^“”"]?[“”"]/g, '“”'],
+  [/(?<=\d{4}) \((in part|sec(?:tions?|s?\.) \d[^()]{0,30})\)/g, ', $1,'],
   [PARENTHETICAL, ''],
   [new RegExp(`,? (?:of|dated|(?:issued|signed)(?: on)?) ${DATE}|(?<=\\d{4}),? ${DATE}`, 'g'), ''],
   [/(?<=\d{4}),? (?:(?:en)?titled,? )?“”/g, ','],
   [/,? as (?:\w+ )?amended(?! (?:by|in|and|most)\b)/g, ''],
   [/,{2,}/g, ','],
+  [/\b((?:revoke|rescind|supersede|amend|reinstate)s?):/g, '$1 the following:'],
 ];
 
 const CITATION = new RegExp(

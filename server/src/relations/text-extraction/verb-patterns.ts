@@ -9,7 +9,7 @@ export interface VerbPattern {
 
 const ADVERBS =
   '(?:(?:hereby|further|also|now|each|both|all|therefore|thus|likewise|again|\\w{3,12}ly) ){0,3}';
-const AUXILIARY = `\\b${ADVERBS}(?:is|are|shall (?:hereby |also )?be|be,? and (?:it |they )?(?:hereby )?(?:is|are)(?: hereby)?,?) ${ADVERBS}`;
+const AUXILIARY = `\\b${ADVERBS}(?:is|are|shall (?:hereby |also )?be|be,? and (?:it |they )?(?:hereby )?(?:is|are)(?: hereby)?,?|(?<=\\},? )be) ${ADVERBS}`;
 const THIS_ORDER = '\\b[Tt]his (?:[Ee]xecutive )?(?:[Oo]rder|section)';
 
 /** Only the President or the order itself can act. "The Secretary shall rescind" is an instruction. */
@@ -18,17 +18,20 @@ const ACTOR = `(?:\\bI(?: am| do)?|\\bhereby|${THIS_ORDER}(?: shall)?)`;
 /** "I hereby end the emergency and revoke", but not "I hereby direct the Secretary to review and revoke". */
 const EARLIER_PREDICATE = String.raw`(?:\bI|\bhereby|(?:^|[.)] )${THIS_ORDER}) (?:(?!\b(?:shall|should|may|directs?|whether|propos\w+|recommend\w*)\b).){1,400}(?:,| and)`;
 
+/** Revoking a section in order to reword it is an amendment. */
+const NEW_WORDING = ',? and (?:a new (?:sub)?section|replaced (?:by|with) (?:the following|\\{list))';
+
 /** Matches "is hereby revoked" and either verb of "are revoked and superseded". */
 function createPassivePattern(type: LegalRelationType, participles: string): VerbPattern {
   return createSubjectPattern(
     type,
-    `${AUXILIARY}(?:\\w+ed,? and (?:is |are )?${ADVERBS})?(?:${participles})`,
+    `${AUXILIARY}(?:\\w+ed,? (?:and|or) (?:is |are )?${ADVERBS})?(?:${participles})`,
   );
 }
 
 function createActivePattern(type: LegalRelationType, verbs: string): VerbPattern {
   const actor = `(?:${ACTOR}(?: ${ADVERBS}\\w+ and)?|${EARLIER_PREDICATE})`;
-  return createObjectPattern(type, `(?=(?:${verbs})\\b)(?<=${actor} ${ADVERBS})(?:${verbs})`);
+  return createObjectPattern(type, `(?=(?:${verbs})\\b)(?<=${actor} ${ADVERBS})(?:${verbs})(?: and \\w+)?`);
 }
 
 function createSubjectPattern(type: LegalRelationType, source: string): VerbPattern {
@@ -43,13 +46,14 @@ function createObjectPattern(type: LegalRelationType, source: string): VerbPatte
 export const VERB_PATTERNS: VerbPattern[] = [
   createPassivePattern(
     'revokes',
-    'revoked|rescinded|repealed|terminated|withdrawn|cancell?ed|nullified|null and void',
+    `revoked(?!${NEW_WORDING})|rescinded|repealed|terminated|withdrawn|cancell?ed|nullified|null and void`,
   ),
   createActivePattern('revokes', 'revok(?:es?|ing)|rescind(?:s|ing)?|repeal(?:s|ing)?|terminat(?:es?|ing)'),
   createSubjectPattern(
     'revokes',
     '(?:shall|is|are) no longer (?:be |remain |have )?(?:in |of |any ){0,2}(?:effect|effective|force)',
   ),
+  createObjectPattern('revokes', 'shall no longer be subject to(?= the [^{]{0,60}duty)'),
   createSubjectPattern('revokes', '(?:shall (?:have|be of)|is of|are of) no (?:further )?(?:force|effect)'),
   createSubjectPattern(
     'revokes',
@@ -68,7 +72,7 @@ export const VERB_PATTERNS: VerbPattern[] = [
   ),
   createPassivePattern(
     'amends',
-    'deleted|stricken|struck|renumbered|relettered|redesignated|restated|corrected|updated',
+    `added|deleted|stricken|struck|renumbered|relettered|redesignated|restated|corrected|updated|revoked(?=${NEW_WORDING})`,
   ),
   createActivePattern('amends', 'amend(?:s|ing)?|modif(?:y|ies|ying)|revis(?:es?|ing)'),
   createSubjectPattern('amends', '(?:shall (?:now )?|(?:is|are) changed to )read'),

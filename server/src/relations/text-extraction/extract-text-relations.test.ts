@@ -1,0 +1,152 @@
+import { describe, expect, test } from 'vitest';
+import { listRelations } from '../../../test/relations/extraction-helpers.js';
+
+describe('whole revocation', () => {
+  test.each([
+    'Executive Order 90001 is revoked.',
+    'Sec. 4. Executive Order No. 90001 of May 1, 2030, is hereby revoked.',
+    '3-301. Executive Order 90001, dated May 1, 2030, as amended, is also rescinded.',
+    '(b) E.O. 90001 (Harbor Signs (Phase Two)) is repealed in its entirety.',
+    'Exec. Order No. 90,001 shall be revoked on June 1, 2031.',
+    'Executive Order 90001, “Harbor Signs,” is hereby terminated.',
+    'Executive Order 90001, entitled "Harbor Signs," is withdrawn.',
+    'It is ordered that Executive Order 90001 be, and it hereby is, revoked.',
+    'Executive Order 90001 shall no longer be in effect.',
+    'Executive Order 90001 shall have no further force or effect.',
+    'Executive Order 90001 shall cease to be effective on June 1, 2031.',
+    'I hereby revoke Executive Order 90001.',
+    'I, JANE DOE, President of the United States, hereby rescind Executive Order 90001.',
+    'For these reasons, I am revoking Executive Order 90001.',
+    'This order revokes Executive Order 90001.',
+    'This order sets up a Buoy Council and revokes Executive Order 90001.',
+    'To simplify harbor rules, Executive Order 90001 is revoked.',
+    'Executive Order 90001, which set rules for piers, docks, and buoys, is revoked.',
+    'The Presidential Memorandum of May 2, 2030 (Buoys), and Executive Order 90001 are revoked.',
+    'Executive Order 90001, Proclamation 7001, and the memorandum of May 2, 2030, are revoked.',
+    'Executive Order 90001 and all guidance issued under it are rescinded.',
+    'The Buoy Council is abolished, and Executive Order 90001 is revoked.',
+    'The Council is terminated under section 8 of Executive Order 90001 and that order is revoked.',
+    'I hereby terminate the national emergency declared in Executive Order 90001 and revoke that order.',
+    'Executive Order 90001 has served its purpose. That order is revoked.',
+    'Executive Order 90001 has served its purpose and is hereby revoked.',
+    'To the extent permitted by law, Executive Order 90001 is revoked.',
+    'Executive Order 90001 is revoked, except that all licenses granted under it stay valid.',
+    'Executive Order 90001 is revoked with respect to shipments occurring after today.',
+  ])('%s', (text) => {
+    expect(listRelations(text)).toEqual(['revokes 90001']);
+  });
+});
+
+describe('partial revocation', () => {
+  test.each([
+    'Section 2 of Executive Order 90001 is revoked.',
+    'Sections 2(a), 3, and 5 through 7 of Executive Order 90001 are revoked.',
+    'Part IV and the last sentence of section 1-102 of Executive Order 90001 are revoked.',
+    'Section 4, “Pier Lights,” of Executive Order 90001 is revoked.',
+    'The Annex to Executive Order 90001 is rescinded.',
+    'Section 3, Executive Order 90001, is revoked.',
+    'Executive Order 90001, section 3, is revoked.',
+    'Executive Order 90001 (section 3) is revoked.',
+    'Those portions of Executive Order 90001 that concern ferries are revoked.',
+    'I hereby revoke section 3 of Executive Order 90001.',
+    'I hereby revoke Executive Order 90001 with respect to ferries.',
+    'Executive Order 90001 is revoked in part.',
+    'Executive Order 90001 is partially revoked.',
+    'Executive Order 90001 is revoked to the extent inconsistent with this order.',
+    'Executive Order 90001 is revoked insofar as it covers ferries.',
+    'Executive Order 90001 is revoked only for inland harbors.',
+    'As it applies to ferries, Executive Order 90001 is revoked.',
+    'Except for section 4, Executive Order 90001 is revoked.',
+    'Executive Order 90001, other than its Annex, is revoked.',
+    'Executive Order 90001 is revoked, but section 4 shall remain in effect.',
+    'The additional duties imposed under the Act in Executive Order 90001 shall no longer be in effect.',
+    'The sanctions imposed by Executive Order 90001 are terminated.',
+    'Rope shall no longer be subject to the additional rate of duty imposed by Executive Order 90001.',
+  ])('%s', (text) => {
+    expect(listRelations(text)).toEqual(['revokes 90001 in part']);
+  });
+});
+
+describe('several targets', () => {
+  test.each([
+    'Executive Orders 90001 and 90002 are revoked.',
+    'Executive Order Nos. 90001 of May 1, 2030 (Piers), and 90002 of May 2, 2030 (Docks), are revoked.',
+    'Executive Order 90001; and Executive Order 90002, are revoked.',
+    'Executive Order 90001, which covers piers, and Executive Order 90002, which covers docks, are revoked.',
+    'I hereby revoke Executive Order 90001, as well as Executive Order 90002.',
+    'Executive Order 90001 and amendments thereto, including Executive Order 90002, are revoked.',
+    'Executive Order 90001, as amended by Executive Order 90005, and Executive Order 90002 are revoked.',
+    'Executive Orders 90001 and 90002, as amended by Executive Order 90005 and Executive Order 90006, are revoked.',
+    'Executive Order 90001 and Executive Order 90002 are outdated. These orders are hereby rescinded.',
+    'The following actions are revoked: Executive Order 90001, Memorandum of May 3, 2030, and Executive Order 90002.',
+  ])('%s', (text) => {
+    expect(listRelations(text)).toEqual(['revokes 90001', 'revokes 90002']);
+  });
+});
+
+describe('other relation types', () => {
+  test.each([
+    ['Executive Order 90001 is superseded.', 'supersedes 90001'],
+    [
+      'Executive Order 90001 is superseded, except as provided in section 5 of this order.',
+      'supersedes 90001',
+    ],
+    ['Executive Order 90001 is replaced by this order.', 'supersedes 90001'],
+    ['This order shall supersede Executive Order 90001.', 'supersedes 90001'],
+    ['This order supersedes and replaces Executive Order 90001.', 'supersedes 90001'],
+    [
+      'This order supersedes Executive Order 90001 to the extent of any conflict.',
+      'supersedes 90001 in part',
+    ],
+    ['Executive Order 90001, as amended, is further amended as follows:', 'amends 90001'],
+    ['It is hereby ordered that Executive Order 90001 be amended by adding a member.', 'amends 90001'],
+    ['I hereby amend Executive Order 90001 by revoking section 3 of that order.', 'amends 90001'],
+    ['This order amends and restates Executive Order 90001.', 'amends 90001'],
+    ['As President, and in order to amend Executive Order 90001, I order as follows:', 'amends 90001'],
+    ['A new section 9 is added to Executive Order 90001 to read as follows:', 'amends 90001'],
+    ['Section 2 of Executive Order 90001 is revised to read as follows:', 'amends 90001 in part'],
+    ['Section 2 of Executive Order 90001 is replaced with the following:', 'amends 90001 in part'],
+    ['Section 2 of Executive Order 90001 is revoked and a new section 2 is added.', 'amends 90001 in part'],
+    [
+      'The first sentence of section 2 of Executive Order 90001 shall read “Signs are blue.”',
+      'amends 90001 in part',
+    ],
+    ['The number “7” in section 2 of Executive Order 90001 is deleted.', 'amends 90001 in part'],
+    ['In section 2 of Executive Order 90001, the words “or pier” are deleted.', 'amends 90001 in part'],
+    ['In Executive Order 90001, the last sentence of section 2 is amended.', 'amends 90001 in part'],
+    ['Executive Order 90001 is extended for 2 years.', 'extends 90001'],
+    ['The Buoy Council, created by Executive Order 90001, is continued until May 1, 2033.', 'extends 90001'],
+    ['The pause specified in section 2 of Executive Order 90001 is further extended.', 'extends 90001'],
+    ['Executive Order 90001 is hereby immediately reinstated.', 'reinstates 90001'],
+    ['I hereby reinstate Executive Order 90001.', 'reinstates 90001'],
+    ['Section 2 of Executive Order 90001 is restored.', 'reinstates 90001 in part'],
+  ])('%s', (text, expected) => {
+    expect(listRelations(text)).toEqual([expected]);
+  });
+});
+
+describe('several actions', () => {
+  test.each([
+    ['Executive Order 90001 is revoked and superseded.', ['revokes 90001', 'supersedes 90001']],
+    ['This order revokes and replaces Executive Order 90001.', ['revokes 90001', 'supersedes 90001']],
+    ['This order supersedes Executive Order 90001, which is revoked.', ['supersedes 90001', 'revokes 90001']],
+    [
+      'Executive Order 90001 is revoked and Executive Order 90002 is amended.',
+      ['revokes 90001', 'amends 90002'],
+    ],
+    [
+      'I revoke Executive Order 90001, and Executive Order 90002 is amended.',
+      ['revokes 90001', 'amends 90002'],
+    ],
+    [
+      'Executive Order 90001 and section 2 of Executive Order 90002 are revoked.',
+      ['revokes 90001', 'revokes 90002 in part'],
+    ],
+    [
+      'Section 2 of Executive Order 90001 is superseded. Executive Order 90001 is revoked.',
+      ['revokes 90001'],
+    ],
+  ])('%s', (text, expected) => {
+    expect(listRelations(text)).toEqual(expected);
+  });
+});
