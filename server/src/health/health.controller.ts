@@ -4,7 +4,7 @@ import {
   HealthCheck,
   type HealthCheckResult,
   HealthCheckService,
-  TypeOrmHealthIndicator,
+  HealthIndicatorService,
 } from '@nestjs/terminus';
 import { SkipThrottle } from '@nestjs/throttler';
 import { DataSource } from 'typeorm';
@@ -16,7 +16,7 @@ const PING_TIMEOUT_MS = 3000;
 export class HealthController {
   constructor(
     private readonly healthCheckService: HealthCheckService,
-    private readonly databaseIndicator: TypeOrmHealthIndicator,
+    private readonly indicatorService: HealthIndicatorService,
     private readonly dataSource: DataSource,
   ) {}
 
@@ -24,7 +24,12 @@ export class HealthController {
   @HealthCheck()
   @ApiOperation({ summary: 'Check that the server can reach its database' })
   checkHealth(): Promise<HealthCheckResult> {
-    const options = { connection: this.dataSource, timeout: PING_TIMEOUT_MS };
-    return this.healthCheckService.check([() => this.databaseIndicator.pingCheck('database', options)]);
+    const databaseCheck = this.indicatorService
+      .check('database')
+      .attempt(async () => {
+        await this.dataSource.query('SELECT 1');
+      })
+      .withTimeout(PING_TIMEOUT_MS);
+    return this.healthCheckService.check([databaseCheck]);
   }
 }
