@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { MONTH_NAMES } from '../order-text/month-names.js';
 import { NUMBER_WORDS_SOURCE, parseNumberWords } from '../order-text/number-words.js';
 import { addDays, addMonths } from '../utils/calendar-date.js';
-import { MONTH_NAMES } from '../order-text/month-names.js';
 
 /** The dates that a period can be counted from. Null when unknown. */
 export interface AnchorDates {

@@ -23,7 +23,10 @@ const SYMBOLS = new Map([
   ['<ls-thn-eq>', '≤'],
 ]);
 
-/** Replaces GPO's ASCII notation, such as "[eacute]", with Unicode. Other bracketed text is the order's own. */
+/**
+ * Replaces GPO's ASCII notation, such as "[eacute]", with Unicode. Other bracketed text is the order's own.
+ * XML needs this too: some documents contain the same notation, or an ampersand that is escaped twice.
+ */
 export function decodeGpoCharacters(text: string): string {
   return text
     .replace(/\[[a-z]{3,6}\]|<[A-Za-z-]{3,9}>/g, (code) => SYMBOLS.get(code) ?? code)

@@ -5,7 +5,7 @@ import { normalizeText } from './normalize-text.js';
 import type { Paragraph } from './order-text.schema.js';
 import { hasImageMarker, removePrintMarkers } from './print-markers.js';
 import { readGpoBlocks } from './read-gpo-blocks.js';
-import { readXmlBlocks } from './read-xml-blocks.js';
+import { MAX_XML_DEPTH, measureXmlDepth, readXmlBlocks } from './read-xml-blocks.js';
 
 /** The body is not the complete text of the requested document. */
 export class InvalidOrderTextError extends Error {
@@ -41,6 +41,9 @@ export function parseOrderText(
   }
   if (!hasDocumentNumber(body, documentNumber)) {
     throw new InvalidOrderTextError(format, documentNumber, 'has no "FR Doc" line with that document number');
+  }
+  if (format === 'xml' && measureXmlDepth(body) > MAX_XML_DEPTH) {
+    throw new InvalidOrderTextError(format, documentNumber, `nests more than ${MAX_XML_DEPTH} elements`);
   }
 
   const blocks = readBlocks(body).map(decodeGpoCharacters).map(normalizeText);

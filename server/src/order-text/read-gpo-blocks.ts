@@ -1,8 +1,7 @@
 import { load } from 'cheerio';
 import { unwrapLines } from './unwrap-lines.js';
 
-/** GPO does not escape its own codes, such as "<Register>", which an HTML parser would drop as tags. */
-const NON_TAG_BRACKET = /<(?!\/?(?:a|span|sup|inf)[ >])/gi;
+const INLINE_TAG = /<\/?(?:a|span|sup|inf)(?: [^<>]*)?>/gi;
 
 const HEADER_END = /\[FR Doc No: [^\]\n]{1,40}\]/;
 
@@ -37,6 +36,10 @@ function findHeadingIndex(lines: string[]): number | undefined {
 
 function readPreformattedText(html: string): string {
   const content = html.slice(html.indexOf('<pre>') + '<pre>'.length, html.lastIndexOf('</pre>'));
-  const markup = content.replace(/[\0\r]/g, '').replace(NON_TAG_BRACKET, '&lt;');
+  // GPO does not escape its own codes, such as "<Register>", which the HTML parser would drop as tags.
+  const markup = content
+    .replace(/[\0\r]/g, '')
+    .replace(INLINE_TAG, '')
+    .replaceAll('<', '&lt;');
   return load(markup, { xml: { xmlMode: false } }).text();
 }

@@ -10,6 +10,20 @@ const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 const BLOCK_SEPARATOR = '\u2029';
 const CELL_SEPARATOR = ' | ';
 
+/** Real documents nest fewer than 10 elements. Parsing time is quadratic in the depth. */
+export const MAX_XML_DEPTH = 100;
+
+/** Returns the greatest number of elements that are open at once. */
+export function measureXmlDepth(xml: string): number {
+  let depth = 0;
+  let maxDepth = 0;
+  for (const [token] of xml.matchAll(/<\/|\/>|<\w/g)) {
+    depth += token.includes('/') ? -1 : 1;
+    maxDepth = Math.max(maxDepth, depth);
+  }
+  return maxDepth;
+}
+
 /** Returns the text of each block of a Federal Register XML document, without its masthead and title. */
 export function readXmlBlocks(xml: string): string[] {
   const $ = load(xml, { xml: true });

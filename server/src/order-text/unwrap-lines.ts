@@ -53,15 +53,7 @@ function isContinuation(paragraphLines: string[], line: string, separator: LineS
   if (endsClause && startsWithMarker) return false;
   if (UNSPACED_WRAP.test(previousLine) || /^ *[a-z]/.test(line)) return true;
   // A number after a period continues a citation: "5 U.S.C." and "301".
-  if (endsClause && /^ *\d/.test(line)) return true;
-  // A sentence that fills the last line of a page rarely ends its paragraph too.
-  if (endsClause)
-    return (
-      separator === 'pageBreak' &&
-      previousLine.endsWith('.') &&
-      line.search(/[A-Z][a-z ]/) === BODY_INDENT &&
-      isLineFull(previousLine, line)
-    );
+  if (endsClause) return /^ *\d/.test(line);
   // The last line of a page can be short, but a heading or a list entry is not wrapped.
   return (
     isLineFull(previousLine, line) ||
