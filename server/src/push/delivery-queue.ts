@@ -1,4 +1,4 @@
-import { Injectable, Logger, type OnModuleInit } from '@nestjs/common';
+import { Injectable, Logger, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
 import PgBoss from 'pg-boss';
 import type { EntityManager } from 'typeorm';
 import { ServerConfig } from '../config/server-config.js';
@@ -8,6 +8,8 @@ import { DeliveryService } from './delivery.service.js';
 
 const QUEUE_NAME = 'alert-delivery';
 const WORKER_COUNT = 4;
+/** The maintenance task of pg-boss can take 4 minutes to detect a timeout, too long for a 15-minute target. */
+const TIMEOUT_CHECK_INTERVAL_MS = 15_000;
 
 const JOB_OPTIONS = {
   /** The job of a killed worker is retried after this timeout. Leases make an overlap with a slow one safe. */
@@ -19,8 +21,9 @@ const JOB_OPTIONS = {
 };
 
 @Injectable()
-export class DeliveryQueue implements OnModuleInit {
+export class DeliveryQueue implements OnModuleInit, OnModuleDestroy {
   private readonly logger = new Logger(DeliveryQueue.name);
+  private timeoutCheckTimer?: NodeJS.Timeout;
 
   constructor(
     private readonly jobQueue: PgBoss,
@@ -37,6 +40,15 @@ export class DeliveryQueue implements OnModuleInit {
         for (const job of jobs) await this.runJob(job);
       });
     }
+    this.timeoutCheckTimer = setInterval(() => {
+      this.jobQueue
+        .expire()
+        .catch((error) => this.logger.error(`Cannot expire jobs: ${getErrorMessage(error)}`));
+    }, TIMEOUT_CHECK_INTERVAL_MS);
+  }
+
+  onModuleDestroy(): void {
+    clearInterval(this.timeoutCheckTimer);
   }
 
   /** Inserts one job for each batch, in the transaction of `manager`. */

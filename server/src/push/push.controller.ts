@@ -14,6 +14,7 @@ import {
   ApiOperation,
   ApiServiceUnavailableResponse,
 } from '@nestjs/swagger';
+import { errorResponseSchema } from '../http/error-response.schema.js';
 import { InstallsRepository } from './installs.repository.js';
 import { getChannelName } from './push-channel.js';
 import {
@@ -39,9 +40,13 @@ export class PushController {
       'Idempotent. Replaces the token and topics of the install, and removes any other install with that token.',
   })
   @ApiNoContentResponse({ description: 'The install is registered.' })
-  @ApiBadRequestResponse({ description: 'A field is invalid. The message names it.' })
+  @ApiBadRequestResponse({
+    description: 'A field is invalid. The message names it.',
+    standardSchema: errorResponseSchema,
+  })
   @ApiServiceUnavailableResponse({
     description: 'The server has no credentials for the channel of the token.',
+    standardSchema: errorResponseSchema,
   })
   async registerInstall(
     @Body({ schema: pushRegistrationSchema }) registration: PushRegistration,
@@ -58,7 +63,7 @@ export class PushController {
   @HttpCode(HttpStatus.NO_CONTENT)
   @ApiOperation({ summary: 'Remove an install and its pending alerts', description: 'Idempotent.' })
   @ApiNoContentResponse({ description: 'The install is not registered.' })
-  @ApiBadRequestResponse({ description: '`installId` is not a UUID.' })
+  @ApiBadRequestResponse({ description: '`installId` is not a UUID.', standardSchema: errorResponseSchema })
   async unregisterInstall(
     @Param({ schema: installParamsSchema }) { installId }: InstallParams,
   ): Promise<void> {
