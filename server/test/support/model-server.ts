@@ -36,7 +36,7 @@ export function buildErrorResponse(status: number, headers = {}): ModelResponse 
 }
 
 /** Answers a chat or embeddings request as the stand-in models would. */
-export async function buildFakeResponse({ path, body }: ModelRequest): Promise<ModelResponse> {
+async function buildFakeResponse({ path, body }: ModelRequest): Promise<ModelResponse> {
   if (path !== '/v1/embeddings') return buildChatResponse(JSON.stringify(buildFakeReply(body.messages)));
   const vectors = await new FakeEmbeddingModel().embedTexts(body.input);
   return { body: { data: vectors.map((embedding, index) => ({ index, embedding })) } };
