@@ -3,7 +3,10 @@ import { z } from 'zod';
 import { type Environment, parseEnvironment } from '../config/parse-environment.js';
 import { ModelUnavailableError } from '../summaries/language-model.js';
 import { createOpenAiClient } from '../summaries/openai-client.js';
+import { retryRateLimited } from '../summaries/retry-rate-limited.js';
 import { EmbeddingModel } from './embedding-model.js';
+
+const TIMEOUT_MS = 180_000;
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 
@@ -29,13 +32,21 @@ class OpenAiEmbeddingModel extends EmbeddingModel {
   }
 
   async embedTexts(texts: string[], signal?: AbortSignal): Promise<number[][]> {
+    // The SDK's `timeout` option does not cover a stalled response body.
+    const timeoutSignal = AbortSignal.timeout(TIMEOUT_MS);
+    const options = { signal: signal ? AbortSignal.any([signal, timeoutSignal]) : timeoutSignal };
+    // The SDK's default is base64, which it decodes even when the endpoint answers with floats.
+    const body = { model: this.name, input: texts, encoding_format: 'float' as const };
     try {
-      // The SDK's default is base64, which it decodes even when the endpoint answers with floats.
-      const request = { model: this.name, input: texts, encoding_format: 'float' as const };
-      return parseVectors(await this.client.embeddings.create(request, { signal }), texts.length);
+      const response = await retryRateLimited(
+        () => this.client.embeddings.create(body, options),
+        options.signal,
+      );
+      return parseVectors(response, texts.length);
     } catch (error) {
       signal?.throwIfAborted();
-      throw new ModelUnavailableError(`The request to embedding model ${this.name} failed`, { cause: error });
+      const cause: unknown = timeoutSignal.aborted ? timeoutSignal.reason : error;
+      throw new ModelUnavailableError(`Request for EMBEDDING_MODEL "${this.name}" failed`, { cause });
     }
   }
 }

@@ -10,3 +10,18 @@ export function listRelations(...paragraphTexts: string[]) {
     ({ type, toEoNumber, isPartial }) => `${type} ${toEoNumber}${isPartial ? ' in part' : ''}`,
   );
 }
+
+/** Builds the input of `resolveLegalRelations` for one order. */
+export function buildOrder(
+  eoNumber: number | null,
+  { notes = '', text = '', signingDate = '2030-03-01' } = {},
+) {
+  return {
+    documentNumber: `2030-${eoNumber ?? 'unnumbered'}`,
+    eoNumber,
+    signingDate,
+    publicationDate: signingDate,
+    dispositionNotes: notes,
+    textRelations: extractFromTexts(text),
+  };
+}

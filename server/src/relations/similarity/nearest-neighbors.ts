@@ -68,6 +68,7 @@ function computeSimilarity(first: Float32Array, second: Float32Array): number {
 
 /** Ties are broken by document number, so the list does not depend on the order of insertion. */
 function insertNeighbor(neighbors: Neighbor[], neighbor: Neighbor): void {
+  if (neighbors.some(({ documentNumber }) => documentNumber === neighbor.documentNumber)) return;
   const precedingIndex = neighbors.findLastIndex(
     ({ similarity, documentNumber }) =>
       similarity > neighbor.similarity ||

@@ -1,5 +1,7 @@
 import { CITATION_TOKEN } from './citations.js';
 
+export const CONJUNCTION = '(?:and|as well as|together with|along with)';
+
 const PROVISION_NOUN =
   '(?:(?:sub)?(?:sections?|paragraphs?|parts?)|secs?\\.|§§?|clauses?|sentences?|items?|schedules?|titles?|headings?|annex(?:es)?|appendix|attachments?|preamble|provisions?|proviso|portions?|text|definitions?|list|remainder)';
 const PROVISION_MODIFIER =
@@ -14,11 +16,12 @@ export const PROVISION_NAME = `${PROVISION_NOUN} ${PROVISION_NUMBER}(?:,? (?:and
 export const PROVISION_PREFIX = `(?:${PROVISION_MODIFIER} ){0,5}${PROVISION_NOUN},? (?:${PROVISION_WORD},? ){0,30}(?:of|to|in|within) `;
 
 const CITED_PROVISION = `(?:${PROVISION_PREFIX})?${CITATION_TOKEN}`;
+const UNCITED_SOURCE = `(?:${PROVISION_PREFIX})?(?:this order|(?:subsequent|later|other) (?:executive )?orders|proclamation \\d+)`;
 const HISTORY_VERB =
   '(?:amended|modified|revised|extended|continued|supplemented|expanded|superseded|replaced|reinstated)';
 const HISTORY_START = `,? (?:and )?as (?:\\w+ ){0,2}${HISTORY_VERB} (?:\\w+ ){0,2}(?:by|in) ${CITED_PROVISION}`;
-const HISTORY_CONJUNCTION = ` and (?:(?:\\w+ ){0,2}${HISTORY_VERB} )?(?:by |in )?${CITED_PROVISION}(?!,? as ${HISTORY_VERB})`;
-const HISTORY_CONTINUATION = `(?:, (?:by )?${CITED_PROVISION}){0,30},?(?:${HISTORY_CONJUNCTION}){1,10}`;
+const HISTORY_CONJUNCTION = ` and (?:(?:\\w+ ){0,2}${HISTORY_VERB} )?(?:by |in )?(?:${CITED_PROVISION}|${UNCITED_SOURCE})(?!,? as ${HISTORY_VERB})`;
+const HISTORY_CONTINUATION = `(?:, (?:by )?${CITED_PROVISION}){0,30},?(?:${HISTORY_CONJUNCTION}){1,10}|(?:, ${CITATION_TOKEN}){1,30}(?=,? $)`;
 
 const SHORTEST_HISTORY = new RegExp(HISTORY_START, 'gi');
 const LONGEST_HISTORY = new RegExp(`${HISTORY_START}(?:${HISTORY_CONTINUATION})?`, 'gi');

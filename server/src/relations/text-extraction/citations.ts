@@ -21,9 +21,9 @@ const NOISE_REPLACEMENTS: [RegExp, string][] = [
   [/[{}]/g, ''],
   [/\s+/g, ' '],
   [/[“”"]x*[^“”"]?[“”"]/g, '“”'],
-  [/(?<=\d{4}) \((in part|sec(?:tions?|s?\.) \d[^()]{0,30})\)/g, ', $1,'],
+  [/(?<=\d{4}) \((in part|(?:except|other than|sec(?:tions?|s?\.)(?= \d)) [^()]{1,60})\)/g, ', $1,'],
   [PARENTHETICAL, ''],
-  [new RegExp(`,? (?:of|dated|(?:issued|signed)(?: on)?) ${DATE}|(?<=\\d{4}),? ${DATE}`, 'g'), ''],
+  [new RegExp(`,? (?:(?<! as )of|dated|(?:issued|signed)(?: on)?) ${DATE}|(?<=\\d{4}),? ${DATE}`, 'g'), ''],
   [/(?<=\d{4}),? (?:(?:en)?titled,? )?“”/g, ','],
   [/,? as (?:\w+ )?amended(?! (?:by|in|and|most)\b)/g, ''],
   [/,{2,}/g, ','],
@@ -36,7 +36,7 @@ const CITATION = new RegExp(
 );
 
 const LIST_REFERENCE = new RegExp(
-  `\\b(?:(?:each|all) of )?the following(?:,? ${LISTED_NOUN}){0,6}(?=[:,]| (?:is|are|shall|that|which|or)\\b)` +
+  `\\b(?:(?:each|all) of )?the following(?:,? ${LISTED_NOUN}){0,6}(?=[:,]| (?:is|are|shall|that|which|or|relating|concerning|regarding|establishing)\\b)` +
     `|\\b(?:each|the)(?: ${LISTED_NOUN}){1,6} (?:listed|identified|named) below`,
   'gi',
 );

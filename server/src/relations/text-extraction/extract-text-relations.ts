@@ -12,10 +12,12 @@ import { resolveBackReferences } from './resolve-back-references.js';
 import { hasScopeLimit } from './scope-limits.js';
 
 /** Increment after any change to the output. The next pipeline run then extracts all stored texts again. */
-export const EXTRACTOR_VERSION = 3;
+export const EXTRACTOR_VERSION = 5;
 
 /** Bounds the work for one sentence, measured without its titles, dates and quotations. */
 const MAX_SENTENCE_LENGTH = 3000;
+
+const MAX_SPAN_COUNT = 6;
 
 /** Returns what an order's text does to other orders, one relation per target and type. */
 export function extractTextRelations(paragraphs: Paragraph[]): TextRelation[] {
@@ -60,7 +62,7 @@ function resolveClause(clause: Clause, span: SourceSpan, listItems: Sentence[]):
   });
 }
 
-/** Keeps the first statement of each relation. A whole action makes a partial one of the same effect redundant. */
+/** Joins the sentences of each relation. A whole action makes a partial one of the same effect redundant. */
 function mergeRelations(relations: TextRelation[]): TextRelation[] {
   const getActionKey = ({ toEoNumber, type }: TextRelation) =>
     `${toEoNumber}:${isRepeal(type) ? 'repeals' : type}`;
@@ -68,10 +70,10 @@ function mergeRelations(relations: TextRelation[]): TextRelation[] {
 
   const merged = new Map<string, TextRelation>();
   for (const relation of relations) {
+    if (relation.isPartial && wholeActionKeys.has(getActionKey(relation))) continue;
     const key = `${relation.toEoNumber}:${relation.type}`;
-    const isRedundant =
-      merged.has(key) || (relation.isPartial && wholeActionKeys.has(getActionKey(relation)));
-    if (!isRedundant) merged.set(key, relation);
+    const spans = new Set([...(merged.get(key)?.sourceSpans ?? []), ...relation.sourceSpans]);
+    merged.set(key, { ...relation, sourceSpans: [...spans].slice(0, MAX_SPAN_COUNT) });
   }
   return [...merged.values()];
 }

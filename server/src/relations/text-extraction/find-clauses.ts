@@ -21,9 +21,9 @@ const NEGATION_OR_CONDITION =
 const OTHER_ACTING_ORDER = new RegExp(`^ by (?:${PROVISION_PREFIX})?\\{\\d`, 'i');
 const RELATIVE_PRONOUN = /,? (?:(?:both|all|each) of )?which $/;
 
-/** In "{90001} is obsolete and is revoked", the last verb shares the sentence's first subject. */
+/** In "{90001} is obsolete and (it) is revoked", the last verb shares the first subject. */
 const SHARED_SUBJECT =
-  /^(?:\(\w+\) |Sec\. \d+\. )?(\{[^}]+\}),? (?:(?!\b(?:which|that)\b)[^,;{]){1,120},? and $/;
+  /(?:^|[.)] |\b(?:determined?|find|extent) that )(\{[^}]+\}),? (?:is|are|has|have) (?:(?!\b(?:which|that)\b)[^,;{]){1,120}(?:,? and(?: it| they)?|, it) $/;
 const CLAUSE_SEPARATORS = [';', ', and ', ' and '];
 
 /** Returns one clause for each operative verb in a sentence whose citations are marked. */

@@ -42,6 +42,8 @@ describe('a mention beside a target gives no relation', () => {
     'Executive Order 90001, as extended by section 1 of Executive Order 90002 and by Executive Order 90003, is revoked.',
     'Executive Order 90001, as amended by Executive Order 90002 and Executive Order 90003 and Executive Order 90004, is revoked.',
     'Executive Order 90001, which revoked Executive Order 90002 and Executive Order 90003, is revoked.',
+    'Executive Order 90001, as amended by Executive Order 90002, Executive Order 90003, and this order, is revoked.',
+    'Executive Order 90001, as amended by Executive Order 90002, Executive Order 90003, is revoked.',
     'Executive Order 90001 (Amending Executive Order 90002) is revoked.',
     'Executive Order 90001, “Piers, Docks, and Executive Order 90002,” is revoked.',
     'To carry out Executive Order 90002, Executive Order 90001 is revoked.',

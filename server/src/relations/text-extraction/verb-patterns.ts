@@ -9,14 +9,18 @@ export interface VerbPattern {
 
 const ADVERBS =
   '(?:(?:hereby|further|also|now|each|both|all|therefore|thus|likewise|again|\\w{3,12}ly) ){0,3}';
-const AUXILIARY = `\\b${ADVERBS}(?:is|are|shall (?:hereby |also )?be|be,? and (?:it |they )?(?:hereby )?(?:is|are)(?: hereby)?,?|(?<=\\},? )be) ${ADVERBS}`;
+const ASIDE = String.raw`(?:, (?:therefore|accordingly|to the extent|as of|effective)[^,]{0,80}(?:, \d{4})?,)?`;
+
+/** "ordered that {90001} be amended" and "be, and it hereby is, amended". */
+const SUBJUNCTIVE = String.raw`be,? and (?:it |they )?(?:hereby )?(?:is|are)(?: hereby)?,?|(?<=\},? )be`;
+const AUXILIARY = `${ADVERBS}(?:is|are|shall ${ADVERBS}be|${SUBJUNCTIVE})${ASIDE} ${ADVERBS}(?:deemed )?`;
 const THIS_ORDER = '\\b[Tt]his (?:[Ee]xecutive )?(?:[Oo]rder|section)';
 
 /** Only the President or the order itself can act. "The Secretary shall rescind" is an instruction. */
 const ACTOR = `(?:\\bI(?: am| do)?|\\bhereby|${THIS_ORDER}(?: shall)?)`;
 
 /** "I hereby end the emergency and revoke", but not "I hereby direct the Secretary to review and revoke". */
-const EARLIER_PREDICATE = String.raw`(?:\bI|\bhereby|(?:^|[.)] )${THIS_ORDER}) (?:(?!\b(?:shall|should|may|directs?|whether|propos\w+|recommend\w*)\b).){1,400}(?:,| and)`;
+const EARLIER_PREDICATE = String.raw`(?:\bI|\bhereby|(?:^|[.)] )${THIS_ORDER}(?: shall)?) (?:(?!\b(?:shall|should|may|directs?|whether|propos\w+|recommend\w*)\b).){1,400}(?:,| and)`;
 
 /** Revoking a section in order to reword it is an amendment. */
 const NEW_WORDING = ',? and (?:a new (?:sub)?section|replaced (?:by|with) (?:the following|\\{list))';
@@ -77,7 +81,7 @@ export const VERB_PATTERNS: VerbPattern[] = [
   createActivePattern('amends', 'amend(?:s|ing)?|modif(?:y|ies|ying)|revis(?:es?|ing)'),
   createSubjectPattern('amends', '(?:shall (?:now )?|(?:is|are) changed to )read'),
   createObjectPattern('amends', `${AUXILIARY}(?:added|inserted) (?:to|in|into|after|at the end of)`),
-  createObjectPattern('amends', 'in order to (?:further )?amend'),
+  createObjectPattern('amends', `(?:amendments?|changes?) ${AUXILIARY}made to`),
 
   createPassivePattern('extends', 'extended|continued|renewed|re-?established'),
   createActivePattern('extends', 'extend(?:s|ing)?|continues?|renews?'),
