@@ -62,10 +62,11 @@ export class IngestStage {
   }
 
   private async downloadTexts(
-    { signal, report }: PipelineRun,
+    run: PipelineRun,
     publicationDate: FindOperator<string>,
     textStatuses: OrderEntity['textStatus'][],
   ): Promise<void> {
+    const { signal, report } = run;
     if (!report.isUpstreamAvailable) return;
     const orders = await this.dataSource.manager.find(OrderEntity, {
       select: { documentNumber: true, textSource: true, textStatus: true },
@@ -74,7 +75,6 @@ export class IngestStage {
       order: { textStatus: 'DESC', publicationDate: 'DESC', documentNumber: 'DESC' },
     });
 
-    let consecutiveFailureCount = 0;
     for (const [index, order] of orders.entries()) {
       signal.throwIfAborted();
       if (index % PROGRESS_INTERVAL === 0)
@@ -83,8 +83,8 @@ export class IngestStage {
       if (outcome === 'stored') report.downloadedTextCount += 1;
       else report.failedDownloadCount += 1;
 
-      consecutiveFailureCount = outcome === 'unavailable' ? consecutiveFailureCount + 1 : 0;
-      if (outcome === 'rate_limited' || consecutiveFailureCount === MAX_CONSECUTIVE_FAILURE_COUNT) {
+      run.consecutiveFailureCount = outcome === 'unavailable' ? run.consecutiveFailureCount + 1 : 0;
+      if (outcome === 'rate_limited' || run.consecutiveFailureCount === MAX_CONSECUTIVE_FAILURE_COUNT) {
         report.isUpstreamAvailable = false;
         this.logger.error(
           `Upstream is ${outcome}; ${orders.length - index - 1} texts are left for a later run`,

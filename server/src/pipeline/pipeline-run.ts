@@ -20,6 +20,8 @@ export interface PipelineRun {
   /** Aborts on shutdown, and when the run has lost its locks. */
   signal: AbortSignal;
   report: PipelineReport;
+  /** The number of latest downloads that failed because the upstream service was unavailable. */
+  consecutiveFailureCount: number;
 }
 
 export function formatReport(report: PipelineReport): string {

@@ -55,7 +55,7 @@ export class PipelineService implements OnModuleDestroy {
     const report = new PipelineReport();
     await locks.connect();
     try {
-      await this.runStages({ scope, signal: locks.signal, report }, locks);
+      await this.runStages({ scope, signal: locks.signal, report, consecutiveFailureCount: 0 }, locks);
     } finally {
       await locks.disconnect();
     }
