@@ -130,6 +130,7 @@ describe('GPO text', () => {
     ],
     ['removes a page marker inside a line', ['Paint the [[Page 102]] signs.'], ['Paint the signs.']],
     ['joins a detached list marker to its text', ['(ii)', '', 'docks.'], ['(ii) docks.']],
+    ['repairs a wrapped list marker', ['(1   Piers.', '  0)'], ['(10) Piers.']],
     ['curls nested quotes', ["``A `buoy' floats.''"], ['“A ‘buoy’ floats.”']],
     ['decodes character codes', ['Caf[eacute] BUOY<Register>--R&amp;D.'], ['Café BUOY®—R&D.']],
     ['keeps editorial brackets', ['[T]he pier [shall] open.'], ['[T]he pier [shall] open.']],

@@ -6,6 +6,9 @@ const BODY_INDENT = 16;
 const PAGE_MARKER = / ?\[\[Page \w+\]\]/g;
 const FORM_FEED = '\f';
 
+/** A list that is set as a table can wrap inside its marker: "(1   Piers." above "0)". */
+const WRAPPED_MARKER = /^( {0,30}\(\w{1,3}) {2,9}(\S.*\n) {0,30}(\w{0,3}\))/gm;
+
 /** These are printed on a line of their own, with a blank line before the rest of their paragraph. */
 const DETACHED_OPENING = /^(?:THE WHITE HOUSE,|`{0,2}\(\w{1,5}\)|\w\.)$/;
 
@@ -20,7 +23,8 @@ const UNSPACED_WRAP = /\S[-/]$/;
 export function unwrapLines(text: string): string[] {
   const paragraphs: string[][] = [];
   let separator: LineSeparator = 'blankLine';
-  for (const line of text.replace(PAGE_MARKER, `\n${FORM_FEED}\n`).split('\n')) {
+  const repairedText = text.replace(WRAPPED_MARKER, '$1$3 $2').replace(PAGE_MARKER, `\n${FORM_FEED}\n`);
+  for (const line of repairedText.split('\n')) {
     const content = line.trim();
     if (line === FORM_FEED) {
       separator = 'pageBreak';
