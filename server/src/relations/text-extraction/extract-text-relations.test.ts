@@ -121,6 +121,7 @@ describe('other relation types', () => {
     ['The number “7” in section 2 of Executive Order 90001 is deleted.', 'amends 90001 in part'],
     ['In section 2 of Executive Order 90001, the words “or pier” are deleted.', 'amends 90001 in part'],
     ['In Executive Order 90001, the last sentence of section 2 is amended.', 'amends 90001 in part'],
+    ['As President, and in order to amend Executive Order 90001, I order as follows:', 'amends 90001'],
     ['The following amendments are made to Executive Order 90001:', 'amends 90001'],
     ['The list of ports in section 3 of Executive Order 90001 is modified.', 'amends 90001 in part'],
     ['I hereby extend Executive Order 90001 for 1 year.', 'extends 90001'],

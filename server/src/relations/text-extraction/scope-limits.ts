@@ -8,7 +8,7 @@ const SCOPE_LIMITS = [
 
 /** These limit a verb only directly after it or its object. A limit to later transactions leaves no part of the order. */
 const TRAILING_SCOPE_LIMIT =
-  /^(?:[^{,;]{0,8}\{[^}]+\})?,? (?:but )?(?:only|solely|where|wherever|as to|for(?! \d| the reasons)|with (?:respect|regard) to(?! \w+ occurring))\b/;
+  /^(?:[^{,;]{0,8}\{[^}]+\})?,? (?:but )?(?:only|solely|where|wherever|as to|for(?! \d| all purposes| the (?:reasons|purposes set))|with (?:respect|regard) to(?! \w+ occurring))\b/;
 
 /** Preserves what agencies did under an order, but no part of the order. */
 const SAVINGS_CLAUSE =

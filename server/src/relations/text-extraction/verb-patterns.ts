@@ -81,6 +81,7 @@ export const VERB_PATTERNS: VerbPattern[] = [
   createActivePattern('amends', 'amend(?:s|ing)?|modif(?:y|ies|ying)|revis(?:es?|ing)'),
   createSubjectPattern('amends', '(?:shall (?:now )?|(?:is|are) changed to )read'),
   createObjectPattern('amends', `${AUXILIARY}(?:added|inserted) (?:to|in|into|after|at the end of)`),
+  createObjectPattern('amends', 'in order to (?:further )?amend'),
   createObjectPattern('amends', `(?:amendments?|changes?) ${AUXILIARY}made to`),
 
   createPassivePattern('extends', 'extended|continued|renewed|re-?established'),
