@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+import type { Order } from '@/api/types';
+import { AppText } from '@/components/AppText';
+import { ImpactMeter } from '@/components/ImpactMeter';
+import { Touchable } from '@/components/Touchable';
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
+import { useOpenOrder } from '@/hooks/useOpenOrder';
+import { describeOrder } from '@/utils/orderLabels';
+
+interface Props {
+  order: Order;
+  /** Shown in place of the order's number. */
+  rank?: number;
+}
+
+/** The condensed form of an order card. */
+export function OrderRow({ order, rank }: Props) {
+  const openOrder = useOpenOrder();
+  const { isLargeText } = useLayoutMetrics();
+  const meter = <ImpactMeter score={order.summary.impactScore} size="small" />;
+
+  return (
+    <Touchable
+      testID="order-row"
+      aria-label={describeOrder(order)}
+      onPress={() => openOrder(order.documentNumber)}
+      style={styles.row}
+    >
+      {rank === undefined ? (
+        <AppText variant="metadata" color="brand" style={styles.number}>
+          {order.eoNumber ?? '—'}
+        </AppText>
+      ) : (
+        <AppText variant="button" color="mutedText" style={styles.number}>
+          {rank}
+        </AppText>
+      )}
+      <View style={styles.title}>
+        <AppText variant="officialRowTitle" numberOfLines={isLargeText ? 4 : 2}>
+          {order.title}
+        </AppText>
+        {isLargeText && meter}
+      </View>
+      {!isLargeText && meter}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: 46, paddingVertical: 9 },
+  number: { flexShrink: 0, fontVariant: ['tabular-nums'] },
+  title: { flex: 1, gap: 4 },
+});

@@ -1,0 +1,88 @@
+import { StyleSheet, View } from 'react-native';
+import type { Topic } from '@/api/types';
+import { AppText } from '@/components/AppText';
+import { getTopicIcon, Icon } from '@/components/Icon';
+import { Row } from '@/components/Row';
+import { Touchable } from '@/components/Touchable';
+import { useFormatTotal } from '@/hooks/useFormatTotal';
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
+import { useOpenBrowse } from '@/hooks/useOpenBrowse';
+import { MIN_TOUCH_SIZE } from '@/theme/metrics';
+import { useTheme } from '@/theme/ThemeContext';
+import { getYear } from '@/utils/dates';
+import type { PerspectiveHero, YearPeriod } from '../hero';
+import { YearLegend } from './YearLegend';
+
+/** The rest of a bar's row holds its count. */
+const MAX_BAR_PERCENT = 78;
+
+export function TopicComparison({ hero: { current, previous, topics } }: { hero: PerspectiveHero }) {
+  const { colors } = useTheme();
+  const { isLargeText } = useLayoutMetrics();
+  const formatTotal = useFormatTotal();
+  const openBrowse = useOpenBrowse();
+  const year = getYear(current.range.to);
+  const maxCount = Math.max(
+    ...topics.flatMap((topic) => [getCount(current, topic), getCount(previous, topic)]),
+  );
+
+  const renderBar = (count: number, color: string) => (
+    <Row gap={6}>
+      <View
+        style={[styles.bar, { width: `${(count / maxCount) * MAX_BAR_PERCENT}%`, backgroundColor: color }]}
+      />
+      <AppText variant="metadata" color="mutedText">
+        {formatTotal(count)}
+      </AppText>
+    </Row>
+  );
+
+  return (
+    <View>
+      <Row isSpaceBetween canWrap style={styles.header}>
+        <AppText variant="overline" color="mutedText">
+          Busiest topics
+        </AppText>
+        <Row gap={10}>
+          <YearLegend label={String(year)} isCurrentYear />
+          <YearLegend label={String(year - 1)} />
+        </Row>
+      </Row>
+      {topics.map((topic) => (
+        <Touchable
+          key={topic.id}
+          aria-label={`${topic.label}: ${getCount(current, topic)} this year, ${getCount(previous, topic)} by this date last year`}
+          onPress={() =>
+            openBrowse({
+              topicIds: [topic.id],
+              publishedRange: (getCount(current, topic) > 0 ? current : previous).range,
+            })
+          }
+          style={[styles.topic, !isLargeText && styles.horizontal]}
+        >
+          <Row style={!isLargeText && styles.name}>
+            <Icon name={getTopicIcon(topic)} color="text" />
+            <AppText variant="label">{topic.label}</AppText>
+          </Row>
+          <View style={!isLargeText && styles.bars}>
+            {renderBar(getCount(current, topic), colors.brand)}
+            {renderBar(getCount(previous, topic), colors.mutedMark)}
+          </View>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+function getCount({ topicCounts }: YearPeriod, { id }: Topic): number {
+  return topicCounts.find(({ topic }) => topic.id === id)?.count ?? 0;
+}
+
+const styles = StyleSheet.create({
+  header: { paddingVertical: 4 },
+  topic: { minHeight: MIN_TOUCH_SIZE, paddingVertical: 6 },
+  horizontal: { flexDirection: 'row', alignItems: 'center' },
+  name: { width: '47%' },
+  bars: { flex: 1 },
+  bar: { height: 7, minWidth: 2, borderRadius: 4 },
+});
