@@ -1,0 +1,61 @@
+import { StyleSheet, TextInput } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { Row } from '@/components/Row';
+import { useAppStore } from '@/store/AppContext';
+import { MIN_TOUCH_SIZE, RADIUS } from '@/theme/metrics';
+import type { Theme } from '@/theme/theme';
+import { useStyles, useTheme } from '@/theme/ThemeContext';
+import { MAX_FONT_SCALE, TYPOGRAPHY } from '@/theme/typography';
+
+export function SearchField() {
+  const { colors } = useTheme();
+  const styles = useStyles(createStyles);
+  const { query, setQuery } = useAppStore('filters', (state) => state);
+
+  return (
+    <Row style={styles.field}>
+      <Icon name="search" />
+      <TextInput
+        role="searchbox"
+        aria-label="Search orders"
+        placeholder="Search titles, summaries or numbers"
+        placeholderTextColor={colors.mutedText}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        value={query}
+        onChangeText={setQuery}
+        style={styles.input}
+      />
+      {query !== '' && (
+        <IconButton
+          icon="close-circle"
+          size={19}
+          color="mutedText"
+          accessibilityLabel="Clear search"
+          onPress={() => setQuery('')}
+        />
+      )}
+    </Row>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    field: {
+      paddingLeft: 12,
+      borderRadius: RADIUS.control,
+      borderWidth: 1,
+      borderColor: colors.track,
+      backgroundColor: colors.surface,
+    },
+    input: {
+      flex: 1,
+      minWidth: 0,
+      minHeight: MIN_TOUCH_SIZE,
+      fontSize: TYPOGRAPHY.body.fontSize,
+      color: colors.text,
+    },
+  });
