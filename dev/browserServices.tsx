@@ -1,0 +1,44 @@
+import { nativeDevice } from '@/services/nativeDevice';
+import type { DatePickerProps, Services } from '@/services/services';
+import { useTheme } from '@/theme/ThemeContext';
+
+/** Stand-ins for what the browser preview lacks. */
+export function createBrowserServices(): Pick<Services, 'device' | 'DatePicker'> {
+  // SVG text takes the system font on a phone, and the page's font in a browser.
+  document.body.style.fontFamily = '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
+
+  return {
+    device: {
+      ...nativeDevice,
+      shareLink: async (title, url) => window.alert(`Share sheet\n\n${title}\n${url}`),
+      openSystemSettings: async () => window.alert('The phone’s settings would open here.'),
+      playSelectionHaptic: () => {},
+      setNativeAppearance: () => {},
+    },
+    DatePicker: BrowserDatePicker,
+  };
+}
+
+function BrowserDatePicker({ accessibilityLabel, value, minDate, maxDate, onChange }: DatePickerProps) {
+  const { name, colors } = useTheme();
+
+  return (
+    <input
+      type="date"
+      aria-label={accessibilityLabel}
+      value={value}
+      min={minDate}
+      max={maxDate}
+      onChange={({ target }) => target.value && onChange(target.value)}
+      style={{
+        colorScheme: name,
+        color: colors.text,
+        background: colors.fill,
+        border: 0,
+        borderRadius: 8,
+        padding: 9,
+        font: 'inherit',
+      }}
+    />
+  );
+}
