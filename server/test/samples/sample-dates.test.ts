@@ -10,7 +10,7 @@ test.each([
     '2030-03-10T06:00:00-04:00',
     '2030-03-10T10:00:00.000Z',
   ],
-])('two Breaking orders are published at the latest 06:00 %s', async (_name, instant, publishedAt) => {
+])('%s, two Breaking orders date from the latest 06:00', async (_name, instant, publishedAt) => {
   const orders = await fetchSampleOrders(instant);
 
   expect(orders.slice(0, 2)).toMatchObject([

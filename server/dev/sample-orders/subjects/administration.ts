@@ -14,8 +14,9 @@ export const ADMINISTRATION_ORDERS: SampleOrder[] = [
       Sec. 2. Exception. An official who holds an office only in an acting capacity shall be passed over.`,
     summary: {
       sentences: [
-        'Names who leads the Agriculture Department when its Secretary and Deputy Secretary cannot serve. § 1',
-        'The Under Secretary for Rural Development is next in line, then the General Counsel. § 1',
+        'Names who leads the Agriculture Department if its head and deputy cannot serve. § 1',
+        'The Under Secretary for Rural Development is next in line. § 1',
+        'The top lawyer comes after that. § 1',
       ],
       provisions: ['Acting officials are skipped. § 2'],
       impactScore: 1,
@@ -31,7 +32,7 @@ export const ADMINISTRATION_ORDERS: SampleOrder[] = [
     text: `
       Section 1. Purpose. The orders listed below concern equipment that the Government no longer uses or
         bodies that no longer meet.
-      Sec. 2. Revocations. The following Executive Orders are hereby revoked:
+      Sec. 2. Revocations. Their work being complete, the following orders are hereby revoked:
       (a) Executive Order 89012 of March 4, 1936 (Rates for Official Telegrams).
       (b) Executive Order 89037 of June 17, 1938 (Care of Airmail Beacons).
       (c) Executive Order 89055 of October 2, 1940 (Pneumatic Tubes Between Federal Buildings).
@@ -79,7 +80,7 @@ export const ADMINISTRATION_ORDERS: SampleOrder[] = [
       Sec. 2. Exception. An official who holds an office only in an acting capacity shall be passed over.`,
     summary: {
       sentences: [
-        'Names who leads the Energy Department when its Secretary and Deputy Secretary cannot serve. § 1',
+        'Names who leads the Energy Department if its head and deputy cannot serve. § 1',
         'The General Counsel is next in line, then the Chief Financial Officer. § 1',
       ],
       provisions: ['Acting officials are skipped. § 2'],
@@ -100,7 +101,7 @@ export const ADMINISTRATION_ORDERS: SampleOrder[] = [
       Sec. 2. Exception. An official who holds an office only in an acting capacity shall be passed over.`,
     summary: {
       sentences: [
-        'Names who leads the Agriculture Department when its Secretary and Deputy Secretary cannot serve. § 1',
+        'Names who leads the Agriculture Department if its head and deputy cannot serve. § 1',
         'The General Counsel is next in line, then the Chief Economist. § 1',
       ],
       provisions: ['Acting officials are skipped. § 2'],

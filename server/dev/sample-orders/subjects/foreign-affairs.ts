@@ -16,7 +16,7 @@ export const FOREIGN_AFFAIRS_ORDERS: SampleOrder[] = [
     summary: {
       sentences: [
         'Gives three ocean science bodies the legal status of international organizations. § 1',
-        'They can bring their instruments into the country without paying customs duties. § 2(a)',
+        'They can bring in their research tools free of import tax. § 2(a)',
       ],
       provisions: ['The State Department must keep a list of the staff who are covered. § 2(b)'],
       impactScore: 1,
