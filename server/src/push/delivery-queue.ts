@@ -1,6 +1,6 @@
 import { Injectable, Logger, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
 import PgBoss from 'pg-boss';
-import type { EntityManager } from 'typeorm';
+import { DataSource, type EntityManager } from 'typeorm';
 import { ServerConfig } from '../config/server-config.js';
 import { getErrorMessage } from '../utils/error-message.js';
 import type { DeliveryBatch } from './deliveries.repository.js';
@@ -27,12 +27,17 @@ export class DeliveryQueue implements OnModuleInit, OnModuleDestroy {
 
   constructor(
     private readonly jobQueue: PgBoss,
+    private readonly dataSource: DataSource,
     private readonly deliveryService: DeliveryService,
     private readonly config: ServerConfig,
   ) {}
 
   async onModuleInit(): Promise<void> {
-    await this.jobQueue.createQueue(QUEUE_NAME);
+    await this.dataSource.transaction(async (manager) => {
+      // `createQueue` deadlocks when several replicas start together on a new database.
+      await manager.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [QUEUE_NAME]);
+      await this.jobQueue.createQueue(QUEUE_NAME);
+    });
     if (!this.config.isPipelineEnabled) return;
 
     for (let index = 0; index < WORKER_COUNT; index += 1) {

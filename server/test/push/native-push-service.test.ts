@@ -1,5 +1,7 @@
 import { generateKeyPairSync } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
+import http2 from 'node:http2';
+import { Duplex } from 'node:stream';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { buildBreakingAlert } from '../../src/push/breaking-alert.js';
 import { createPushService } from '../../src/push/native-push-service.js';
@@ -64,6 +66,18 @@ describe('APNs', () => {
     await pushService.sendBreaking(APNS_TOKEN, ALERT);
 
     expect(apnsRequests[1].headers.authorization).not.toBe(apnsRequests[0].headers.authorization);
+  });
+
+  test('the request after a timeout uses a new connection', async () => {
+    const { connect } = http2;
+    const { pushService, connectSpy } = await startPushService();
+    const stalledSocket = new Duplex({ read() {}, write: (_chunk, _encoding, callback) => callback() });
+    connectSpy.mockImplementationOnce((authority) =>
+      connect(authority, { createConnection: () => stalledSocket }),
+    );
+    await pushService.sendBreaking(APNS_TOKEN, ALERT);
+
+    expect(await pushService.sendBreaking(APNS_TOKEN, ALERT)).toEqual({ outcome: 'sent' });
   });
 
   test('closeConnections resolves after a refused connection', async () => {

@@ -35,5 +35,5 @@ export async function startPushServers() {
     await rm(directory, { recursive: true });
   });
   const environment = { ...apnsServer.environment, ...fcmServer.environment };
-  return { environment, apnsServer, fcmServer, apnsRequests, fcmMessages, failureByToken };
+  return { environment, apnsServer, fcmServer, apnsRequests, fcmMessages, failureByToken, connectSpy };
 }
