@@ -17,6 +17,10 @@ import {
 const EMBEDDING_BATCH_SIZE = 32;
 const VECTOR_PAGE_SIZE = 100;
 
+/** The driver parses JSON faster than an array literal. */
+const SELECT_VECTORS = `
+  SELECT "documentNumber", to_json(vector) AS vector FROM embeddings WHERE "documentNumber" = ANY($1)`;
+
 const UPDATE_NEIGHBORS = `
   UPDATE embeddings SET neighbors = list.value
   FROM jsonb_each($1) AS list WHERE embeddings."documentNumber" = list.key`;
@@ -83,10 +87,11 @@ export class EmbeddingsService {
   private async loadUnitVectors(documentNumbers: string[]): Promise<Map<string, Float32Array>> {
     const unitVectors = new Map<string, Float32Array>();
     for (let offset = 0; offset < documentNumbers.length; offset += VECTOR_PAGE_SIZE) {
-      const rows = await this.dataSource.manager.find(EmbeddingEntity, {
-        select: { documentNumber: true, vector: true },
-        where: { documentNumber: Any(documentNumbers.slice(offset, offset + VECTOR_PAGE_SIZE)) },
-      });
+      const page = documentNumbers.slice(offset, offset + VECTOR_PAGE_SIZE);
+      const rows = await this.dataSource.query<{ documentNumber: string; vector: number[] }[]>(
+        SELECT_VECTORS,
+        [page],
+      );
       for (const row of rows) unitVectors.set(row.documentNumber, normalizeVector(row.vector));
     }
     return unitVectors;

@@ -3,6 +3,9 @@ import type { Neighbor } from '../embedding.entity.js';
 
 const MIN_SIMILARITY = 0.8;
 
+/** For unit vectors, cosine = 1 - squared distance / 2. The margin absorbs float32 rounding. */
+const MAX_SQUARED_DISTANCE = 2 * (1 - MIN_SIMILARITY) + 5e-7;
+
 /** Exceeds the 5 that are shown, because legal relations and full orders disqualify some neighbors. */
 const MAX_NEIGHBOR_COUNT = 15;
 
@@ -42,7 +45,7 @@ export async function computeNeighborLists(
   for (const entry of pending) {
     for (const other of compared) {
       const similarity = computeSimilarity(entry.vector, other.vector);
-      if (similarity < MIN_SIMILARITY) continue;
+      if (similarity === null) continue;
       insertNeighbor(entry.neighbors, { documentNumber: other.documentNumber, similarity });
       insertNeighbor(other.neighbors, { documentNumber: entry.documentNumber, similarity });
     }
@@ -53,17 +56,24 @@ export async function computeNeighborLists(
   return new Map(entries.map(({ documentNumber, neighbors }) => [documentNumber, neighbors]));
 }
 
+/** A zero vector has no direction and becomes an empty vector, which is similar to none. */
 export function normalizeVector(vector: number[]): Float32Array {
-  const magnitude = Math.hypot(...vector) || 1;
-  return new Float32Array(vector.map((component) => component / magnitude));
+  const magnitude = Math.hypot(...vector);
+  return new Float32Array(magnitude > 0 ? vector.map((component) => component / magnitude) : []);
 }
 
-/** The cosine of two unit vectors, rounded so that a floating-point error cannot take it above 1. */
-function computeSimilarity(first: Float32Array, second: Float32Array): number {
-  if (first.length !== second.length) return 0;
-  let dotProduct = 0;
-  for (let index = 0; index < first.length; index++) dotProduct += (first[index] ?? 0) * (second[index] ?? 0);
-  return Math.round(dotProduct * 1e6) / 1e6;
+/** Returns the cosine, or null below `MIN_SIMILARITY`. The distance only grows, so most pairs exit early. */
+function computeSimilarity(first: Float32Array, second: Float32Array): number | null {
+  const dimension = first.length;
+  if (dimension === 0 || dimension !== second.length) return null;
+
+  let squaredDistance = 0;
+  for (let index = 0; index < dimension; index++) {
+    const difference = (first[index] ?? 0) - (second[index] ?? 0);
+    squaredDistance += difference * difference;
+    if (squaredDistance > MAX_SQUARED_DISTANCE) return null;
+  }
+  return Math.round((1 - squaredDistance / 2) * 1e6) / 1e6;
 }
 
 /** Ties are broken by document number, so the list does not depend on the order of insertion. */

@@ -1,11 +1,15 @@
 import { CITATION_TOKEN } from './citations.js';
+import { createAlternation } from './create-alternation.js';
 
 export const CONJUNCTION = '(?:and|as well as|together with|along with)';
 
-const PROVISION_NOUN =
-  '(?:(?:sub)?(?:sections?|paragraphs?|parts?)|secs?\\.|§§?|clauses?|sentences?|items?|schedules?|titles?|headings?|annex(?:es)?|appendix|attachments?|preamble|provisions?|proviso|portions?|text|definitions?|list|remainder)';
-const PROVISION_MODIFIER =
-  '(?:the|that|those|such|all|any|each|both|and|first|second|third|fourth|fifth|last|final|introductory|following|remaining|new|applicable|(?:pre)?existing|current|certain|other|conflicting|inconsistent|two|three)';
+const PROVISION_NOUN = createAlternation(`
+  (?:sub)?sections? (?:sub)?paragraphs? (?:sub)?parts? secs?[.] §§? clauses? sentences? items? schedules?
+  titles? headings? annex(?:es)? appendix attachments? preamble provisions? proviso portions? text
+  definitions? list remainder`);
+const PROVISION_MODIFIER = createAlternation(`
+  the that those such all any each both and two three first second third fourth fifth last final introductory
+  following remaining new applicable (?:pre)?existing current certain other conflicting inconsistent`);
 const PROVISION_NUMBER = String.raw`(?:[\d(][\w().–-]{0,24}|[IVX]{2,5}|[A-Z]|“”)`;
 const PROVISION_WORD = `(?:${PROVISION_NOUN}|${PROVISION_MODIFIER}|${PROVISION_NUMBER}|of|to|in|or|through)`;
 
@@ -19,8 +23,14 @@ const CITED_PROVISION = `(?:${PROVISION_PREFIX})?${CITATION_TOKEN}`;
 const UNCITED_SOURCE = `(?:${PROVISION_PREFIX})?(?:this order|(?:subsequent|later|other) (?:executive )?orders|proclamation \\d+)`;
 const HISTORY_VERB =
   '(?:amended|modified|revised|extended|continued|supplemented|expanded|superseded|replaced|reinstated)';
+
+/** ", as further amended by section 2 of {90002}" */
 const HISTORY_START = `,? (?:and )?as (?:\\w+ ){0,2}${HISTORY_VERB} (?:\\w+ ){0,2}(?:by|in) ${CITED_PROVISION}`;
+
+/** " and by {90004}". A citation with a history of its own is a separate target. */
 const HISTORY_CONJUNCTION = ` and (?:(?:\\w+ ){0,2}${HISTORY_VERB} )?(?:by |in )?(?:${CITED_PROVISION}|${UNCITED_SOURCE})(?!,? as ${HISTORY_VERB})`;
+
+/** ", {90003}, and {90004}", or ", {90003}" directly before the verb. */
 const HISTORY_CONTINUATION = `(?:, (?:by )?${CITED_PROVISION}){0,30},?(?:${HISTORY_CONJUNCTION}){1,10}|(?:, ${CITATION_TOKEN}){1,30}(?=,? $)`;
 
 const SHORTEST_HISTORY = new RegExp(HISTORY_START, 'gi');

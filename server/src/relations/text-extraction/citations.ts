@@ -1,3 +1,5 @@
+import { createAlternation } from './create-alternation.js';
+
 /** Matches what `markCitations` writes: "{90001}", "{90001+90002}" or `LIST_TOKEN`. */
 export const CITATION_TOKEN = String.raw`\{[^{}]+\}`;
 
@@ -10,8 +12,9 @@ const ORDER_PREFIX = String.raw`\b(?:Executive Orders?|Exec\. Order|E\. ?O\.s?|E
 
 /** "9001-A" is a different order from 9001, and has no integer number. */
 const ORDER_NUMBER = String.raw`(?:\d{4,5}|\d{1,2},\d{3})(?!\d|-[A-Z]\b)`;
-const LISTED_NOUN =
-  '(?:executive|presidential|prior|additional|federal|advisory|two|three|four|and|orders?|actions?|memoranda|directives|documents|proclamations|provisions|sections|portions|of|committees?)';
+const LISTED_WORD = createAlternation(`
+  executive presidential prior additional federal advisory two three four and of orders? actions? memoranda
+  directives documents proclamations provisions sections portions committees?`);
 
 /** Excludes subsection markers such as "(b)" and "(iii)". */
 const PARENTHETICAL = / ?\((?!(?:[\da-z]{1,5}|[A-Z]|[IVX]{2,4})\))(?:[^()]|\([^()]{0,200}\)){1,600}\)/g;
@@ -20,13 +23,17 @@ const PARENTHETICAL = / ?\((?!(?:[\da-z]{1,5}|[A-Z]|[IVX]{2,4})\))(?:[^()]|\([^(
 const NOISE_REPLACEMENTS: [RegExp, string][] = [
   [/[{}]/g, ''],
   [/\s+/g, ' '],
+  // A masked quotation.
   [/[“”"]x*[^“”"]?[“”"]/g, '“”'],
+  // A parenthetical that narrows the citation is kept, between commas.
   [/(?<=\d{4}) \((in part|(?:except|other than|sec(?:tions?|s?\.)(?= \d)) [^()]{1,60})\)/g, ', $1,'],
   [PARENTHETICAL, ''],
   [new RegExp(`,? (?:(?<! as )of|dated|(?:issued|signed)(?: on)?) ${DATE}|(?<=\\d{4}),? ${DATE}`, 'g'), ''],
+  // A title in quotation marks.
   [/(?<=\d{4}),? (?:(?:en)?titled,? )?“”/g, ','],
   [/,? as (?:\w+ )?amended(?! (?:by|in|and|most)\b)/g, ''],
   [/,{2,}/g, ','],
+  // A list that directly follows its verb.
   [/\b((?:revoke|rescind|supersede|amend|reinstate)s?):/g, '$1 the following:'],
 ];
 
@@ -36,8 +43,8 @@ const CITATION = new RegExp(
 );
 
 const LIST_REFERENCE = new RegExp(
-  `\\b(?:(?:each|all) of )?the following(?:,? ${LISTED_NOUN}){0,6}(?=[:,]| (?:is|are|shall|that|which|or|relating|concerning|regarding|establishing)\\b)` +
-    `|\\b(?:each|the)(?: ${LISTED_NOUN}){1,6} (?:listed|identified|named) below`,
+  `\\b(?:(?:each|all) of )?the following(?:,? ${LISTED_WORD}){0,6}(?=[:,]| (?:is|are|shall|that|which|or|relating|concerning|regarding|establishing)\\b)` +
+    `|\\b(?:each|the)(?: ${LISTED_WORD}){1,6} (?:listed|identified|named) below`,
   'gi',
 );
 

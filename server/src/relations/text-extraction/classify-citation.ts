@@ -1,4 +1,5 @@
 import { CONJUNCTION, PROVISION_NAME, PROVISION_PREFIX } from './citation-context.js';
+import { createAlternation } from './create-alternation.js';
 
 /** A whole order, some of its text, a measure that it imposed, or a council or deadline that it set up. */
 export type TargetKind = 'order' | 'provision' | 'measure' | 'creation';
@@ -13,8 +14,9 @@ const NEXT_CONJUNCT = `[,;]{0,2} ${CONJUNCTION}${FILLER}`;
 const MODIFIERS = String.raw`(?:(?!(?:of|to|in|by|with|under) )[\w'’-]+ |rates? of ){0,5}`;
 const DOCUMENT_NOUN = '(?:memorand(?:um|a)|proclamations?|directives?|orders?)';
 const WORDING_NOUN = '(?:number|word|phrase|term|date|reference|list|table|definition)s?';
-const MEASURE_NOUN =
-  '(?:duty|duties|tariff|sanction|prohibition|restriction|requirement|measure|delegation|designation|exemption|exclusion|suspension|amendment)s?';
+const MEASURE_NOUN = createAlternation(`
+  duty duties tariffs? sanctions? prohibitions? restrictions? requirements? measures? delegations?
+  designations? exemptions? exclusions? suspensions? amendments?`);
 const ORIGIN_VERB =
   '(?:imposed|made|contained|set forth|established|created|declared|prescribed|provided(?: for)?|described|specified)';
 const ORIGIN = `(?:in|by|under|pursuant to|of) (?:${PROVISION_PREFIX})?`;

@@ -12,7 +12,7 @@ import { resolveBackReferences } from './resolve-back-references.js';
 import { hasScopeLimit } from './scope-limits.js';
 
 /** Increment after any change to the output. The next pipeline run then extracts all stored texts again. */
-export const EXTRACTOR_VERSION = 5;
+export const EXTRACTOR_VERSION = 6;
 
 /** Bounds the work for one sentence, measured without its titles, dates and quotations. */
 const MAX_SENTENCE_LENGTH = 3000;
