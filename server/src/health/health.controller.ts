@@ -26,10 +26,17 @@ export class HealthController {
   checkHealth(): Promise<HealthCheckResult> {
     const databaseCheck = this.indicatorService
       .check('database')
-      .attempt(async () => {
-        await this.dataSource.query('SELECT 1');
-      })
+      .attempt(() => this.pingDatabase())
       .withTimeout(PING_TIMEOUT_MS);
     return this.healthCheckService.check([databaseCheck]);
+  }
+
+  private async pingDatabase(): Promise<void> {
+    try {
+      await this.dataSource.query('SELECT 1');
+    } catch (error) {
+      // The response is public, and the driver's message contains the address of the database.
+      throw new Error('The database is unavailable.', { cause: error });
+    }
   }
 }

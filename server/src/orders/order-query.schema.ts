@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { storableInstantSchema } from '../database/storable-date.schema.js';
 import { decodeCursor } from './order-cursor.js';
 
-/** Keeps the first page under 100 KB compressed, so that Home renders early. */
-export const FIRST_PAGE_SIZE = 100;
+/** Keeps the first page under 100 KB compressed with full-length summaries, so that Home renders early. */
+export const FIRST_PAGE_SIZE = 90;
 export const LATER_PAGE_SIZE = 250;
 const MAX_PAGE_SIZE = 500;
 

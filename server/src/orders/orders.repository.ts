@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { Injectable } from '@nestjs/common';
 import { Any, DataSource, type EntityManager } from 'typeorm';
 import type { CitedKeyDate } from '../key-dates/key-date.schema.js';
@@ -31,10 +32,11 @@ export class OrdersRepository {
 
   constructor(private readonly dataSource: DataSource) {}
 
-  /** Concurrent callers share one query, because most syncs find no change and need only this row. */
+  /** Callers in one event loop iteration share a query, because most syncs need only this row. */
   findDataset(): Promise<DatasetEntity> {
-    this.pendingDataset ??= this.dataSource.manager.findOneByOrFail(DatasetEntity, {}).finally(() => {
+    this.pendingDataset ??= setImmediate().then(() => {
       this.pendingDataset = undefined;
+      return this.dataSource.manager.findOneByOrFail(DatasetEntity, {});
     });
     return this.pendingDataset;
   }

@@ -3,6 +3,7 @@ import { KeyDatesService } from '../key-dates/key-dates.service.js';
 import { LegalRelationsService } from '../relations/legal-relations.service.js';
 import { SimilarOrdersService } from '../relations/similar-orders.service.js';
 import { ModelUnavailableError } from '../summaries/language-model.js';
+import { getErrorMessage } from '../utils/error-message.js';
 import type { PipelineRun } from './pipeline-run.js';
 
 /** The steps that derive key dates and relations from stored texts and notes. */
@@ -30,7 +31,7 @@ export class AnalysisStage {
     } catch (error) {
       signal.throwIfAborted();
       if (!(error instanceof ModelUnavailableError)) throw error;
-      this.logger.error(`Cannot update similar orders: ${error.message}`);
+      this.logger.error(`Cannot update similar orders: ${getErrorMessage(error)}`);
     }
   }
 

@@ -1,3 +1,5 @@
+import type { AdvisoryLocks } from '../database/advisory-locks.js';
+
 /** `recent` polls for new orders. `complete` also re-reads all metadata and retries every failed download. */
 export type PipelineScope = 'recent' | 'complete';
 
@@ -17,6 +19,7 @@ export class PipelineReport {
 
 export interface PipelineRun {
   scope: PipelineScope;
+  locks: AdvisoryLocks;
   /** Aborts on shutdown, and when the run has lost its locks. */
   signal: AbortSignal;
   report: PipelineReport;

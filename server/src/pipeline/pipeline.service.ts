@@ -13,8 +13,8 @@ const LOCK_TIMEOUT_MS = 10 * 60_000;
 /**
  * Runs the stages in order. Each stage finds its work in the database, so any run continues a killed one.
  *
- * Runs may overlap. Recent and older orders are processed under different locks: a run waits its turn for
- * the recent ones and skips a backfill that is in progress, so a new order never waits behind a backfill.
+ * Runs may overlap. Recent and older orders are processed under different locks: a run waits to import
+ * the recent ones but skips a backfill that is in progress, so a new order never waits behind a backfill.
  */
 @Injectable()
 export class PipelineService implements OnModuleDestroy {
@@ -55,7 +55,7 @@ export class PipelineService implements OnModuleDestroy {
     const report = new PipelineReport();
     await locks.connect();
     try {
-      await this.runStages({ scope, signal: locks.signal, report, consecutiveFailureCount: 0 }, locks);
+      await this.runStages({ scope, locks, signal: locks.signal, report, consecutiveFailureCount: 0 });
     } finally {
       await locks.disconnect();
     }
@@ -63,21 +63,22 @@ export class PipelineService implements OnModuleDestroy {
     return report;
   }
 
-  private async runStages(run: PipelineRun, locks: AdvisoryLocks): Promise<void> {
+  private async runStages(run: PipelineRun): Promise<void> {
+    const { locks } = run;
     await locks.acquireLock('recent-orders', LOCK_TIMEOUT_MS);
     await this.ingest.importOrders(run);
     const recentStartDate = await this.ingest.findRecentStartDate();
     if (!recentStartDate) return;
     await this.ingest.downloadRecentTexts(run, recentStartDate);
-    await this.analyzeTexts(run, locks);
-    await this.summary.summarizeRecentOrders(run, recentStartDate);
+    await this.analyzeTexts(run);
     await locks.releaseLock('recent-orders');
+    await this.summary.summarizeRecentOrders(run, recentStartDate);
 
     if (await locks.tryAcquireLock('text-backfill')) {
       const recentTextCount = run.report.downloadedTextCount;
       await this.ingest.downloadOlderTexts(run, recentStartDate);
       await locks.releaseLock('text-backfill');
-      if (run.report.downloadedTextCount > recentTextCount) await this.analyzeTexts(run, locks);
+      if (run.report.downloadedTextCount > recentTextCount) await this.analyzeTexts(run);
     }
 
     await this.analysis.updateSimilarOrders(run);
@@ -86,9 +87,9 @@ export class PipelineService implements OnModuleDestroy {
     }
   }
 
-  private async analyzeTexts(run: PipelineRun, locks: AdvisoryLocks): Promise<void> {
-    await locks.acquireLock('analysis', LOCK_TIMEOUT_MS);
+  private async analyzeTexts(run: PipelineRun): Promise<void> {
+    await run.locks.acquireLock('analysis', LOCK_TIMEOUT_MS);
     await this.analysis.updateDatesAndRelations(run);
-    await locks.releaseLock('analysis');
+    await run.locks.releaseLock('analysis');
   }
 }

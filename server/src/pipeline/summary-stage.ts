@@ -46,7 +46,9 @@ export class SummaryStage {
   }
 
   /** An error that is specific to one order leaves it `pending` and does not block the older ones. */
-  private async summarizeOrder({ signal, report }: PipelineRun, documentNumber: string) {
+  private async summarizeOrder({ locks, signal, report }: PipelineRun, documentNumber: string) {
+    const lockName = `summary-${documentNumber}`;
+    if (!(await locks.tryAcquireLock(lockName))) return 'skipped';
     try {
       return await this.summaries.summarizeOrder(documentNumber, signal);
     } catch (error) {
@@ -54,6 +56,8 @@ export class SummaryStage {
       if (error instanceof ModelUnavailableError) report.isModelAvailable = false;
       this.logger.error(`Cannot summarize ${documentNumber}: ${getErrorMessage(error)}`);
       return 'pending';
+    } finally {
+      await locks.releaseLock(lockName);
     }
   }
 

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { createBreakingApp } from '../support/breaking-app.js';
 import { startDatabaseProxy } from '../support/database-proxy.js';
 import { createTestDatabase } from '../support/test-database.js';
@@ -26,6 +26,13 @@ test('a request gets 503 when its connection is lost inside its transaction', as
   proxy.disconnectAfter(/FROM "summaries"/);
 
   expect((await api.get('/orders')).status).toBe(503);
+});
+
+test('a failed health check does not reveal the address of the database', async () => {
+  const { api, dataSource } = await createProxiedApp();
+  vi.spyOn(dataSource, 'query').mockRejectedValue(new Error('connect ECONNREFUSED 192.0.2.7:5432'));
+
+  expect((await api.get('/health').expect(503)).text).not.toContain('192.0.2.7');
 });
 
 test('the API recovers when PostgreSQL is back', async () => {

@@ -34,10 +34,10 @@ test.each([1, 2, 100])(
   },
 );
 
-test('the first page has 100 orders by default', async () => {
-  const { api } = await createAppWithOrders(...createNumberedOrders(101));
+test('the first page has 90 orders by default', async () => {
+  const { api } = await createAppWithOrders(...createNumberedOrders(91));
 
-  expect((await api.get('/orders')).body.orders).toHaveLength(100);
+  expect((await api.get('/orders')).body.orders).toHaveLength(90);
 });
 
 test('a full last page has no nextCursor', async () => {

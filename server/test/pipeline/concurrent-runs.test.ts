@@ -4,7 +4,11 @@ import { createDatedRecord, createRecord } from '../support/federal-register-rec
 import { stallResponse } from '../support/federal-register-server.js';
 import { createTestApp } from '../support/test-app.js';
 
-const OLDER_RECORDS = [createDatedRecord(90001, '2020-01-06'), createDatedRecord(90002, '2025-01-06')];
+const OLDEST_TITLE = 'Counting Lighthouses';
+const OLDER_RECORDS = [
+  createDatedRecord(90001, '2020-01-06', { title: OLDEST_TITLE }),
+  createDatedRecord(90002, '2025-01-06'),
+];
 
 /** Each function resolves when the backfill has stalled on the oldest order. */
 function stallTextBackfill({ upstream }) {
@@ -15,17 +19,16 @@ function stallSummaryBackfill({ adapters: { languageModel } }) {
   const requestCompletion = languageModel.requestCompletion.bind(languageModel);
   const stalledCompletion = new Promise((resolve) => onTestFinished(() => resolve({ outcome: 'truncated' })));
   return new Promise<void>((resolve) => {
-    vi.spyOn(languageModel, 'requestCompletion')
-      .mockImplementationOnce(requestCompletion)
-      .mockImplementationOnce(() => {
-        resolve();
-        return stalledCompletion;
-      });
+    vi.spyOn(languageModel, 'requestCompletion').mockImplementation((messages) => {
+      if (!JSON.stringify(messages).includes(OLDEST_TITLE)) return requestCompletion(messages);
+      resolve();
+      return stalledCompletion;
+    });
   });
 }
 
-async function startStalledBackfill(testApp, stallBackfill) {
-  testApp.upstream.records = [...OLDER_RECORDS];
+async function startStalledBackfill(testApp, stallBackfill, records = OLDER_RECORDS) {
+  testApp.upstream.records = [...records];
   await Promise.race([stallBackfill(testApp), testApp.runPipeline('complete')]);
 }
 
@@ -45,6 +48,16 @@ test.each([
     legalStatus: 'revoked',
     summary: { status: 'pending' },
   });
+});
+
+test('a new order does not wait for the summary of another recent order', async () => {
+  const testApp = await createBreakingApp();
+  await startStalledBackfill(testApp, stallSummaryBackfill, [createRecord(90001, { title: OLDEST_TITLE })]);
+  testApp.upstream.records.push(createRecord(90002));
+
+  await testApp.runPipeline('recent');
+
+  expect(testApp.listAlertedOrders()).toEqual(['2030-90002']);
 });
 
 test('two replicas download, summarize and alert each order once', async () => {

@@ -31,6 +31,14 @@ test('XML is not requested for a record without it', async () => {
   expect(upstream.listRequestedTexts()).toEqual(['2030-90001.txt']);
 });
 
+test('characters that PostgreSQL cannot store do not prevent storing a text', async () => {
+  const { upstream, runPipeline } = await createTestApp();
+  upstream.records = [createRecord(90001)];
+  upstream.texts.set('2030-90001', ['Section 1. Signs\0 shall&#0; be&#xD800; blue.']);
+
+  expect((await runPipeline()).downloadedTextCount).toBe(1);
+});
+
 test('a server error for the XML causes a fallback only on the second attempt', async () => {
   const { upstream, runPipeline } = await createTestApp();
   upstream.records = [createRecord(90001)];
