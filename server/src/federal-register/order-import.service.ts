@@ -8,7 +8,7 @@ import { formatIssues } from '../utils/error-message.js';
 import { FederalRegisterClient } from './federal-register-client.js';
 import { mergeRecords, METADATA_COLUMNS, type OrderMetadata } from './merge-records.js';
 import { type OrderRecord, orderRecordSchema } from './order-record.js';
-import { getPublishedAt } from './publication-time.js';
+import { getLatestPublicationDate, getPublishedAt } from './publication-time.js';
 
 /** Keeps one statement below PostgreSQL's limit of 65,535 parameters. */
 const UPSERT_BATCH_SIZE = 500;
@@ -34,9 +34,10 @@ export class OrderImportService {
     if (apiRecords.length === 0) this.logger.warn('The Federal Register returned no records');
 
     const now = this.clock.getNow();
+    const latestPublicationDate = getLatestPublicationDate(now);
     const records = apiRecords
       .flatMap((apiRecord) => this.validateRecord(apiRecord) ?? [])
-      .filter((record) => getPublishedAt(record.publication_date) <= now);
+      .filter((record) => record.publication_date <= latestPublicationDate);
     const documentNumbers = await this.orderChanges.commitChanges((manager) =>
       this.storeRecords(manager, records, now),
     );
