@@ -7,5 +7,6 @@ module.exports = {
   orientation,
   userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
+  web: { favicon: '../assets/splash-icon.png' },
   extra: { apiPort: process.env.PORT || '3000' },
 };

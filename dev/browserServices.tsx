@@ -3,13 +3,16 @@ import type { DatePickerProps, Services } from '@/services/services';
 import { useTheme } from '@/theme/ThemeContext';
 
 /** Stand-ins for what the browser preview lacks. */
-export function createBrowserServices(): Pick<Services, 'device' | 'DatePicker'> {
+export function createBrowserServices(fontScale: number): Pick<Services, 'device' | 'DatePicker'> {
   // SVG text takes the system font on a phone, and the page's font in a browser.
   document.body.style.fontFamily = '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
+  // Takes effect in the browser's phone emulation.
+  document.body.style.setProperty('text-size-adjust', `${fontScale * 100}%`);
 
   return {
     device: {
       ...nativeDevice,
+      getFontScale: () => fontScale,
       shareLink: async (title, url) => window.alert(`Share sheet\n\n${title}\n${url}`),
       openSystemSettings: async () => window.alert('The phone’s settings would open here.'),
       playSelectionHaptic: () => {},

@@ -13,7 +13,10 @@ import { InMemoryStorage } from './fakes/InMemoryStorage';
 import { buildScenario } from './scenarios';
 
 export function createDevServices(settings: DevSettings) {
-  const platformServices = { ...nativeServices, ...(Platform.OS === 'web' && createBrowserServices()) };
+  const platformServices = {
+    ...nativeServices,
+    ...(Platform.OS === 'web' && createBrowserServices(settings.fontScale)),
+  };
   const scenario = settings.scenario === 'server' ? undefined : buildScenario(settings.scenario);
   const fixedNow = settings.now ? Date.parse(settings.now) : scenario?.now;
   const sendRequest: FetchFunction = scenario

@@ -17,6 +17,7 @@ const settingsSchema = v.object({
   connection: v.optional(v.picklist(MENU_OPTIONS.connection), 'device'),
   permission: v.optional(v.picklist(MENU_OPTIONS.permission), 'granted'),
   apiPort: v.optional(v.pipe(v.string(), v.digits())),
+  fontScale: v.optional(v.pipe(v.string(), v.decimal(), v.transform(Number)), '1'),
   /** Stops the clock at an ISO 8601 instant. */
   now: v.optional(v.string()),
 });

@@ -11,7 +11,13 @@ export function Row({ gap = 8, isSpaceBetween, canWrap, style, ...viewProps }: P
   return (
     <View
       {...viewProps}
-      style={[styles.row, { gap }, isSpaceBetween && styles.spaceBetween, canWrap && styles.wrap, style]}
+      style={[
+        styles.row,
+        { columnGap: gap, rowGap: gap },
+        isSpaceBetween && styles.spaceBetween,
+        canWrap && styles.wrap,
+        style,
+      ]}
     />
   );
 }

@@ -1,5 +1,5 @@
 import type { Order, Topic } from '@/api/types';
-import { type DateRange, getLast30Days, toCalendarDate } from '@/utils/dates';
+import { addDays, type DateRange, getLast30Days, getYear, toCalendarDate } from '@/utils/dates';
 import { filterOrders } from '@/utils/orderFilters';
 import { computeHero } from './hero';
 import { selectRecentOrders } from './recentOrders';
@@ -16,10 +16,14 @@ export interface Trend {
 /** Everything that Home shows. `orders` must be newest first. */
 export function computeHome(orders: Order[], topics: Topic[], now: number) {
   const today = toCalendarDate(now);
+  // One pass over the archive; the date-based sections then scan only this year and the last.
+  const publishedRange = { from: `${getYear(today) - 1}-01-01`, to: addDays(today, 1) };
+  const twoYearOrders = filterOrders(orders, { publishedRange });
+
   return {
-    hero: computeHero(orders, topics, now),
-    pulse: computePulse(orders, today),
-    trend: computeTrend(orders, topics, today),
+    hero: computeHero(twoYearOrders, topics, now),
+    pulse: computePulse(twoYearOrders, today),
+    trend: computeTrend(twoYearOrders, topics, today),
     recentOrders: selectRecentOrders(orders, today),
     upcomingDates: selectUpcomingDates(orders, today),
   };

@@ -10,7 +10,7 @@ const PLOT_PADDING = 11;
 /** A tap this close to a dot takes the dot, although an empty week may be nearer. */
 const DOT_TOUCH_RADIUS = 22;
 /** Keeps a single order from filling the chart's height. */
-const MIN_SCALE_COUNT = 3;
+const MIN_SCALE_COUNT = 4;
 
 export const BASELINE_Y = PLOT_HEIGHT - PLOT_PADDING;
 

@@ -1,13 +1,17 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useServices } from '@/store/AppContext';
 import { GUTTER, LARGE_FONT_SCALE, MAX_COLUMN_WIDTH } from '@/theme/metrics';
 import { MAX_FONT_SCALE } from '@/theme/typography';
 
 export function useLayoutMetrics() {
-  const { width, fontScale } = useWindowDimensions();
+  // Also renders again when the font scale changes.
+  const { width, height } = useWindowDimensions();
+  const fontScale = useServices().device.getFontScale();
   const insets = useSafeAreaInsets();
 
   return {
+    windowHeight: height,
     /** Width of the content column between its gutters. */
     contentWidth: Math.min(width - insets.left - insets.right, MAX_COLUMN_WIDTH) - 2 * GUTTER,
     /** The factor by which a fixed-size box that holds text must grow. */

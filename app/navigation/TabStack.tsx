@@ -57,7 +57,7 @@ export function TabStack({ tabName }: { tabName: TabName }) {
       <Stack.Screen
         name="About"
         component={AboutScreen}
-        options={({ route }) => ({ title: ABOUT_PAGES[route.params.pageId].shortTitle })}
+        options={({ route }) => ({ title: ABOUT_PAGES[route.params.pageId].title })}
       />
     </Stack.Navigator>
   );

@@ -1,3 +1,4 @@
+import { getQualifier } from '@/utils/relationLabels';
 import type { RelatedOrder } from './relatedOrders';
 
 // Coordinates are points on a 360 pt phone, with the order on screen at the origin. The view scales them.
@@ -16,6 +17,7 @@ const SIDE_X = 124;
 const ARROW_CLEARANCE = 14;
 /** Position of a label along its radial edge; at this fraction side labels clear the middle one. */
 const LABEL_FRACTION = 0.61;
+const MIDDLE_LABEL_FRACTION = 0.65;
 const RADIAL_COLUMNS = [[], [0], [-88, 88], [-SIDE_X, 0, SIDE_X]];
 
 export interface Point {
@@ -55,7 +57,8 @@ export function layOutGraph(relatedOrders: RelatedOrder[]): GraphLayout {
   ];
   const minY = Math.min(...nodes.map((node) => node.center.y));
   const maxY = Math.max(...nodes.map((node) => node.center.y));
-  const top = Math.min(minY - NODE_RADIUS, -CENTER_RADIUS) - MARGIN;
+  const labelTops = nodes.map(({ label }) => label.center.y - label.height / 2);
+  const top = Math.min(minY - NODE_RADIUS, -CENTER_RADIUS, ...labelTops) - MARGIN;
   const bottom = Math.max(maxY + NODE_RADIUS, CENTER_RADIUS) + MARGIN;
   return { nodes, top, height: bottom - top, trunk: isRadial ? null : { top: minY, bottom: maxY } };
 }
@@ -67,13 +70,16 @@ function layOutRadialHalf(relatedOrders: RelatedOrder[], side: Side): GraphNode[
 
   return relatedOrders.map((related, index) => {
     const x = RADIAL_COLUMNS[relatedOrders.length]?.[index] ?? 0;
-    const center = { x, y: side * (x === 0 ? distance + 20 : distance) };
+    const center = { x, y: side * (x === 0 ? distance + 26 : distance) };
     const length = Math.hypot(center.x, center.y);
     const getPointAt = (fraction: number) => ({ x: center.x * fraction, y: center.y * fraction });
     return {
       related,
       center,
-      label: { ...measureLabel(related), center: getPointAt(LABEL_FRACTION) },
+      label: {
+        ...measureLabel(related),
+        center: getPointAt(x === 0 ? MIDDLE_LABEL_FRACTION : LABEL_FRACTION),
+      },
       edge: {
         inner: getPointAt((CENTER_RADIUS + 3) / length),
         outer: getPointAt(1 - (NODE_RADIUS + 3) / length),
@@ -104,10 +110,11 @@ function layOutBranchHalf(relatedOrders: RelatedOrder[], side: Side): GraphNode[
 }
 
 function measureLabel({ relations }: RelatedOrder) {
-  const lines = relations.flatMap(({ type, isPartial }) => {
-    if (type === 'similar') return ['similar', 'topic'];
-    return isPartial ? [type, 'in part'] : [type];
-  });
+  const lines = relations
+    .flatMap((relation) =>
+      relation.type === 'similar' ? ['similar', 'topic'] : [relation.type, getQualifier(relation)],
+    )
+    .filter((line) => line !== undefined);
   return { lines, height: lines.length * LABEL_LINE_HEIGHT + 7 };
 }
 

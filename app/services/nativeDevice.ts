@@ -2,12 +2,13 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { selectionAsync } from 'expo-haptics';
 import { openBrowserAsync } from 'expo-web-browser';
-import { Appearance, Linking, Platform, Share } from 'react-native';
+import { Appearance, Linking, PixelRatio, Platform, Share } from 'react-native';
 import type { Device } from './services';
 
 export const nativeDevice: Device = {
   appVersion: Constants.expoConfig?.version ?? '',
   getNow: () => Date.now(),
+  getFontScale: () => PixelRatio.getFontScale(),
   createUuid: randomUUID,
 
   async openInAppBrowser(url) {

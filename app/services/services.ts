@@ -21,6 +21,8 @@ export interface Device {
   appVersion: string;
   /** Epoch milliseconds. */
   getNow(): number;
+  /** The user's text size, where 1 is the default. */
+  getFontScale(): number;
   createUuid(): string;
   /** Rejects when the phone has no browser. */
   openInAppBrowser(url: string): Promise<void>;

@@ -4,8 +4,6 @@ import type { AboutPageId } from '@/navigation/types';
 interface AboutPage {
   icon: IconName;
   title: string;
-  /** Fits the navigation header. */
-  shortTitle: string;
   description: string;
   lead: string;
   sections: { title: string; text: string }[];
@@ -16,9 +14,8 @@ export const ABOUT_PAGE_IDS: AboutPageId[] = ['method', 'dataSource', 'privacy',
 export const ABOUT_PAGES: Record<AboutPageId, AboutPage> = {
   method: {
     icon: 'sparkles-outline',
-    title: 'How summaries and scores are made',
-    shortTitle: 'Summaries and scores',
-    description: 'Written by AI. May contain errors.',
+    title: 'Summaries and scores',
+    description: 'How AI makes them, and their limits',
     lead: 'Summaries are written by artificial intelligence and may contain errors. The official document is always the authority.',
     sections: [
       {
@@ -38,7 +35,6 @@ export const ABOUT_PAGES: Record<AboutPageId, AboutPage> = {
   dataSource: {
     icon: 'library-outline',
     title: 'Data source',
-    shortTitle: 'Data source',
     description: 'Federal Register',
     lead: 'Orders come from the public API of the Federal Register, the official daily journal of the United States government.',
     sections: [
@@ -63,7 +59,6 @@ export const ABOUT_PAGES: Record<AboutPageId, AboutPage> = {
   privacy: {
     icon: 'lock-closed-outline',
     title: 'Privacy',
-    shortTitle: 'Privacy',
     description: 'No account. Notes stay on this phone.',
     lead: 'Hereby has no accounts, no ads and no tracking. It collects no usage data or diagnostics.',
     sections: [
@@ -84,7 +79,6 @@ export const ABOUT_PAGES: Record<AboutPageId, AboutPage> = {
   independence: {
     icon: 'compass-outline',
     title: 'Independence',
-    shortTitle: 'Independence',
     description: 'Not a government app',
     lead: 'Hereby is independent. It is not affiliated with, endorsed or sponsored by any government.',
     sections: [

@@ -3,8 +3,8 @@ import type { Services } from '@/services/services';
 import { MINUTE_MS } from '@/utils/dates';
 import type { Stores } from './createStores';
 
-/** Longer than the `max-age` of GET /orders: a shared cache can answer without an order that just alerted. */
-export const ALERT_RESYNC_DELAY_MS = 65_000;
+/** Longer than the `s-maxage` of GET /orders: a shared cache can answer without an order that just alerted. */
+export const ALERT_RESYNC_DELAY_MS = 35_000;
 
 /** Keeps orders, alerts and the clock current. Returns the function that stops it. */
 export function startAutomaticUpdates(stores: Stores, { network, pushDevice, device }: Services): () => void {

@@ -49,7 +49,7 @@ export const darkTheme: Theme = {
     accent: '#FB923C',
     accentTint: '#33281F',
     accentBorder: '#684528',
-    tag: '#2F3033',
+    tag: '#2A2C2F',
   },
 };
 

@@ -5,8 +5,13 @@ function capitalizeFirstLetter(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-function formatAction({ type, isPartial }: Relation, target?: string): string {
-  return [type, target, isPartial && 'in part'].filter(Boolean).join(' ');
+/** Every amendment changes only part of an order, so it needs no qualifier. */
+export function getQualifier({ type, isPartial }: Relation): string | undefined {
+  return isPartial && type !== 'amends' ? 'in part' : undefined;
+}
+
+function formatAction(relation: Relation, target?: string): string {
+  return [relation.type, target, getQualifier(relation)].filter(Boolean).join(' ');
 }
 
 /** The tag of the other order, as seen from `documentNumber`: "Revokes" or "Revokes this order in part". */

@@ -17,6 +17,13 @@ export function selectParagraphSpans(sourceSpans: SourceSpan[], paragraphIndex: 
   return sourceSpans.filter((span) => span.paragraphIndex === paragraphIndex);
 }
 
+export function shiftRanges(ranges: TextRange[], distance: number): TextRange[] {
+  return ranges.map((range) => ({
+    startOffset: range.startOffset + distance,
+    endOffset: range.endOffset + distance,
+  }));
+}
+
 export function getSpanText(paragraphs: Paragraph[], span: SourceSpan): string {
   return paragraphs[span.paragraphIndex]?.text.slice(span.startOffset, span.endOffset) ?? '';
 }
@@ -41,11 +48,7 @@ export function buildExcerpts(paragraphs: Paragraph[], sourceSpans: SourceSpan[]
     const endOffset = text.indexOf(' ', Math.max(...spans.map((span) => span.endOffset)) + CONTEXT_LENGTH);
     const prefix = startOffset > 0 ? ELLIPSIS_PREFIX : '';
     const body = endOffset === -1 ? text.slice(startOffset) : `${text.slice(startOffset, endOffset)} …`;
-    const shift = prefix.length - startOffset;
-    const ranges = spans.map((span) => ({
-      startOffset: span.startOffset + shift,
-      endOffset: span.endOffset + shift,
-    }));
+    const ranges = shiftRanges(spans, prefix.length - startOffset);
     return { paragraphIndex, sectionLabel, text: prefix + body, ranges };
   });
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
@@ -12,9 +13,10 @@ export function SearchField() {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const { query, setQuery } = useAppStore('filters', (state) => state);
+  const [isFocused, setIsFocused] = useState(false);
 
   return (
-    <Row style={styles.field}>
+    <Row style={[styles.field, isFocused && styles.focused]}>
       <Icon name="search" />
       <TextInput
         role="searchbox"
@@ -27,6 +29,8 @@ export function SearchField() {
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         value={query}
         onChangeText={setQuery}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         style={styles.input}
       />
       {query !== '' && (
@@ -51,7 +55,11 @@ const createStyles = ({ colors }: Theme) =>
       borderColor: colors.track,
       backgroundColor: colors.surface,
     },
+    focused: { borderColor: colors.brand },
     input: {
+      // The field's border shows the focus.
+      outlineStyle: 'solid',
+      outlineWidth: 0,
       flex: 1,
       minWidth: 0,
       minHeight: MIN_TOUCH_SIZE,

@@ -1,5 +1,5 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { ArchivePlaceholder } from '@/components/ArchivePlaceholder';
 import { Button } from '@/components/Button';
@@ -9,6 +9,7 @@ import { Row } from '@/components/Row';
 import { ScreenTitle } from '@/components/ScreenTitle';
 import { ScrollColumn } from '@/components/ScrollColumn';
 import { useFormatTotal } from '@/hooks/useFormatTotal';
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { useAppStore } from '@/store/AppContext';
 import { COLUMN_STYLE } from '@/theme/metrics';
 import { formatCount, getNounForm } from '@/utils/formatCount';
@@ -24,7 +25,7 @@ import { selectOrders } from '../selectOrders';
 const MIN_HEIGHT_FOR_TITLE = 500;
 
 export function BrowseScreen() {
-  const { height, fontScale } = useWindowDimensions();
+  const { windowHeight, fontScale } = useLayoutMetrics();
   const formatTotal = useFormatTotal();
   const orders = useAppStore('orders', (state) => state.orders);
   const { query: typedText, filters, sortKey, resetFilters } = useAppStore('filters', (state) => state);
@@ -51,7 +52,7 @@ export function BrowseScreen() {
   return (
     <>
       <View style={styles.header}>
-        {height / fontScale >= MIN_HEIGHT_FOR_TITLE && <ScreenTitle title="Browse" />}
+        {windowHeight / fontScale >= MIN_HEIGHT_FOR_TITLE && <ScreenTitle title="Browse" />}
         <SearchField />
         <FilterChips onOpenSheet={setSheetTarget} />
         <PartialArchiveNotice />

@@ -1,25 +1,23 @@
 import type { Order } from '@/api/types';
 import type { CardHighlights } from '@/components/OrderCard';
 import type { TextRange } from '@/utils/sourceSpans';
-import { truncateText } from '@/utils/truncateText';
-import { listWords } from './normalizeText';
+import { listWords, normalizeText } from './normalizeText';
 import type { SearchQuery } from './parseQuery';
+import { containsAnyNeedle } from './searchOrders';
 
-const EXCERPT_LEAD_LENGTH = 30;
-const MAX_EXCERPT_LENGTH = 130;
-
-/** When neither the title nor the first sentence has a match, the excerpt moves to the summary's first one. */
+/** When neither the title nor the first sentence has a match, the excerpt is the first sentence that has. */
 export function getCardHighlights({ title, summary }: Order, query: SearchQuery): CardHighlights {
   const titleRanges = findMatchRanges(title, query);
   const excerptRanges = findMatchRanges(summary.firstSentence ?? '', query);
-  const isMatchVisible = titleRanges.length > 0 || excerptRanges.length > 0;
-  const [laterRange] = isMatchVisible ? [] : findMatchRanges(summary.plainSummary ?? '', query);
-  if (!laterRange || summary.status !== 'ready')
-    return { titleRanges, excerpt: summary.firstSentence, excerptRanges };
 
-  const startOffset = summary.plainSummary.lastIndexOf(' ', laterRange.startOffset - EXCERPT_LEAD_LENGTH) + 1;
-  const excerpt = `… ${truncateText(summary.plainSummary.slice(startOffset), MAX_EXCERPT_LENGTH)}`;
-  return { titleRanges, excerpt, excerptRanges: findMatchRanges(excerpt, query) };
+  if (summary.status === 'ready' && titleRanges.length === 0 && excerptRanges.length === 0) {
+    for (const sentence of summary.plainSummary.slice(summary.firstSentence.length).split('. ')) {
+      const excerpt = `… ${sentence.trim()}`;
+      const ranges = findMatchRanges(excerpt, query);
+      if (ranges.length > 0) return { titleRanges, excerpt, excerptRanges: ranges };
+    }
+  }
+  return { titleRanges, excerpt: summary.firstSentence, excerptRanges };
 }
 
 /** Returns the whole words and phrases of `text` that match `query`, in text order. */
@@ -29,20 +27,19 @@ function findMatchRanges(text: string, { terms, literal }: SearchQuery): TextRan
     return startOffset === -1 ? [] : [{ startOffset, endOffset: startOffset + literal.length }];
   }
 
+  const normalizedText = `${normalizeText(text)} `;
+  const needles = terms.flat().filter((needle) => containsAnyNeedle(normalizedText, [needle]));
+  if (needles.length === 0) return [];
+
   const words = listWords(text);
-  const normalizedText = ` ${words.map((word) => word.normalized).join(' ')} `;
-  const needles = terms.flat().filter((needle) => normalizedText.includes(needle));
   const ranges: TextRange[] = [];
   let normalizedOffset = 0;
 
-  words.forEach(({ normalized, startOffset }, index) => {
-    for (const needle of needles.filter((candidate) =>
-      normalizedText.startsWith(candidate, normalizedOffset),
-    )) {
-      const lastWord = words[index + needle.trim().split(' ').length - 1];
-      if (lastWord) ranges.push({ startOffset, endOffset: lastWord.endOffset });
-    }
-    normalizedOffset += normalized.length + 1;
+  words.forEach(({ startOffset }, index) => {
+    const needle = needles.find((candidate) => normalizedText.startsWith(candidate, normalizedOffset));
+    const lastWord = needle && words[index + needle.trim().split(' ').length - 1];
+    if (lastWord) ranges.push({ startOffset, endOffset: lastWord.endOffset });
+    normalizedOffset = normalizedText.indexOf(' ', normalizedOffset) + 1;
   });
   return ranges;
 }

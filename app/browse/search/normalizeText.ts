@@ -1,33 +1,27 @@
-const WORD_CHARACTERS = '[a-zA-Z0-9\\u00c0-\\u024f\\u0300-\\u036f]+';
+const LETTERS_AND_DIGITS = 'a-zA-Z0-9\\u00c0-\\u02af\\u1e00-\\u1eff';
 
-/** Keeps "President’s", "U.S." and "14,257" together as one word each. */
-const WORD_PATTERN = new RegExp(`${WORD_CHARACTERS}(?:['‘’.]${WORD_CHARACTERS}|,\\d{3}(?!\\d))*`, 'g');
+/** What is dropped inside a word: accents, and the punctuation of "President’s", "U.S." and "14,257". */
+const JOINER = `[\\u0300-\\u036f'‘’]|\\.(?=[${LETTERS_AND_DIGITS}])|,(?=\\d{3}(?!\\d))`;
 
-function foldText(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'‘’.,]/g, '');
-}
+const JOINER_PATTERN = new RegExp(JOINER, 'g');
+// Skips single spaces: on Hermes the number of matches decides the cost.
+const SEPARATOR_PATTERN = new RegExp(`[^${LETTERS_AND_DIGITS}]{2,}|[^${LETTERS_AND_DIGITS} ]`, 'g');
+const WORD_PATTERN = new RegExp(`[${LETTERS_AND_DIGITS}]+(?:(?:${JOINER})+[${LETTERS_AND_DIGITS}]+)*`, 'g');
 
 /** Returns the words of `text` in lower case, without accents or punctuation, separated by single spaces. */
 export function normalizeText(text: string): string {
-  return foldText((text.match(WORD_PATTERN) ?? []).join(' '));
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(JOINER_PATTERN, '')
+    .replace(SEPARATOR_PATTERN, ' ')
+    .trim();
 }
 
-export interface Word {
-  original: string;
-  normalized: string;
-  startOffset: number;
-  endOffset: number;
-}
-
-/** The words of `normalizeText`, with their positions in `text`. */
-export function listWords(text: string): Word[] {
-  const normalizedWords = normalizeText(text).split(' ');
-  return [...text.matchAll(WORD_PATTERN)].map((match, wordIndex) => ({
-    original: match[0],
-    normalized: normalizedWords[wordIndex] ?? '',
+/** Returns the words of `text` as written, with their positions. */
+export function listWords(text: string) {
+  return [...text.matchAll(WORD_PATTERN)].map((match) => ({
+    text: match[0],
     startOffset: match.index,
     endOffset: match.index + match[0].length,
   }));

@@ -29,10 +29,15 @@ function findTextMatches(orders: Order[], { terms, literal }: SearchQuery): Orde
 
   let matches = orders;
   for (const needles of terms)
-    matches = matches.filter((order) => containsAny(getSearchText(order).words, needles));
+    matches = matches.filter((order) => containsAnyNeedle(getSearchText(order).words, needles));
   return matches;
 }
 
-function containsAny(words: string, needles: string[]): boolean {
-  return needles.some((needle) => words.includes(needle));
+export function containsAnyNeedle(words: string, needles: string[]): boolean {
+  return needles.some((needle) => {
+    // On Hermes this is twice as fast as searching for the needle with a leading space.
+    let index = words.indexOf(needle);
+    while (index > 0 && words[index - 1] !== ' ') index = words.indexOf(needle, index + 1);
+    return index !== -1;
+  });
 }

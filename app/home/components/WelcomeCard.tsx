@@ -14,7 +14,7 @@ export function WelcomeCard() {
       tone="brand"
       icon="sparkles-outline"
       title="Hereby is independent, not a government app."
-      message="Summaries are written by AI and may contain errors. Tap any sentence to check it against the order."
+      message="Summaries are written by AI and may contain errors. Every sentence links to its source."
     >
       <TextButton label="Choose topics" onPress={() => navigation.navigate('FollowedTopics')} />
       <TextButton label="Got it" onPress={() => updatePreferences({ isWelcomeDismissed: true })} />

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import type { Paragraph } from '@/api/types';
 import { AppText } from '@/components/AppText';
 import { DetailPlaceholder } from '@/components/DetailPlaceholder';
-import { HighlightedText } from '@/components/HighlightedText';
 import { OrderCardHeader } from '@/components/OrderCardHeader';
 import { ScrollColumn } from '@/components/ScrollColumn';
 import { useOrderDetail } from '@/hooks/useOrderDetail';
@@ -12,6 +11,7 @@ import type { ScreenProps } from '@/navigation/types';
 import { COLUMN_STYLE } from '@/theme/metrics';
 import { selectParagraphSpans } from '@/utils/sourceSpans';
 import { OfficialLinks } from '../components/OfficialLinks';
+import { OrderParagraph } from '../components/OrderParagraph';
 import { OrderTitle } from '../components/OrderTitle';
 import { TextNotices } from '../components/TextNotices';
 
@@ -35,24 +35,23 @@ export function FullTextScreen({ route }: ScreenProps<'FullText'>) {
   const [firstSpan] = sourceSpans;
 
   // A paragraph can be taller than the screen, so the sentence's position is estimated from its offset.
-  const scrollToCitedSentence = () => {
+  const scrollToCitedSentence = async () => {
     if (!firstSpan) return;
     const { paragraphIndex: index, startOffset } = firstSpan;
+    // The first scroll has the paragraph measured.
+    await listRef.current?.scrollToIndex({ index });
     const paragraphHeight = listRef.current?.getLayout(index)?.height ?? 0;
     const sentenceTop = (paragraphHeight * startOffset) / (detail.paragraphs[index]?.text.length ?? 1);
-    void listRef.current?.scrollToIndex({ index, viewOffset: sentenceTop - CONTEXT_HEIGHT });
+    await listRef.current?.scrollToIndex({ index, viewOffset: sentenceTop - CONTEXT_HEIGHT });
   };
 
   return (
     <FlashList
       ref={listRef}
       data={detail.paragraphs}
-      initialScrollIndex={firstSpan?.paragraphIndex}
       onLoad={scrollToCitedSentence}
       renderItem={({ item, index }) => (
-        <AppText selectable variant="officialBody" style={styles.paragraph}>
-          <HighlightedText text={item.text} ranges={selectParagraphSpans(sourceSpans, index)} />
-        </AppText>
+        <OrderParagraph paragraph={item} ranges={selectParagraphSpans(sourceSpans, index)} />
       )}
       ListHeaderComponent={
         <View style={styles.block}>
@@ -75,6 +74,5 @@ export function FullTextScreen({ route }: ScreenProps<'FullText'>) {
 
 const styles = StyleSheet.create({
   block: { ...COLUMN_STYLE, gap: 12, paddingVertical: 10 },
-  paragraph: { ...COLUMN_STYLE, paddingVertical: 7 },
   footer: { paddingBottom: 28 },
 });
