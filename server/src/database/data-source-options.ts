@@ -12,9 +12,7 @@ import { TextRelationsEntity } from '../relations/text-relations.entity.js';
 import { SummaryEntity } from '../summaries/summary.entity.js';
 import { CONNECTION_TIMEOUT_MS, type DatabaseConfig } from './database-config.js';
 import { CreateOrderTables1799523883885 } from './migrations/1799523883885-create-order-tables.js';
-import { StoreEmbeddingNeighbors1799524108503 } from './migrations/1799524108503-store-embedding-neighbors.js';
 import { CreatePushTables1799524118194 } from './migrations/1799524118194-create-push-tables.js';
-import { AddOrderTextStatus1799524200000 } from './migrations/1799524200000-add-order-text-status.js';
 
 export function createDataSourceOptions({ url, schema }: DatabaseConfig): DataSourceOptions {
   return {
@@ -36,11 +34,6 @@ export function createDataSourceOptions({ url, schema }: DatabaseConfig): DataSo
       SummaryEntity,
       TextRelationsEntity,
     ],
-    migrations: [
-      CreateOrderTables1799523883885,
-      StoreEmbeddingNeighbors1799524108503,
-      CreatePushTables1799524118194,
-      AddOrderTextStatus1799524200000,
-    ],
+    migrations: [CreateOrderTables1799523883885, CreatePushTables1799524118194],
   };
 }
