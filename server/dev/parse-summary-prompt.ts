@@ -1,7 +1,7 @@
 import type { ChatMessage } from '../src/summaries/language-model.js';
 import type { NumberedSentence } from '../src/summaries/summary-prompt.js';
 
-export interface ParsedSummaryPrompt {
+interface ParsedSummaryPrompt {
   title: string;
   sentences: NumberedSentence[];
 }

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { getPublishedAt } from '../../src/federal-register/publication-time.js';
+import { getLatestPublicationDate } from '../../src/federal-register/publication-time.js';
 import { addDays } from '../../src/utils/calendar-date.js';
 import type { SampleOrder } from './sample-order.js';
 import { SAMPLE_ORDERS } from './sample-orders.js';
@@ -56,12 +56,6 @@ export function createSampleDocuments(now: Date): SampleDocument[] {
 
 export function formatLongDate(date: string): string {
   return dayjs(date).format('MMMM D, YYYY');
-}
-
-/** 06:00 in New York falls on the same date in UTC. */
-function getLatestPublicationDate(now: Date): string {
-  const utcDate = now.toISOString().slice(0, 10);
-  return getPublishedAt(utcDate) <= now ? utcDate : addDays(utcDate, -1);
 }
 
 function splitParagraphs(text: string): string[] {

@@ -4,7 +4,7 @@ import type { AffectedGroupId, TopicId } from '../../src/summaries/taxonomy.js';
 /** A sentence followed by the labels of the sections that it cites: "Agencies must reply. § 2(a), 3". */
 export type SampleStatement = `${string} § ${string}`;
 
-export interface SampleSummary {
+interface SampleSummary {
   sentences: SampleStatement[];
   provisions: SampleStatement[];
   impactScore: ImpactScore;

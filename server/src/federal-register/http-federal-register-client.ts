@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { z } from 'zod';
 import { type Environment, parseEnvironment } from '../config/parse-environment.js';
+import { httpUrlSchema } from '../utils/http-url.schema.js';
 import type { FederalRegisterClient, TextFormat, TextSource } from './federal-register-client.js';
 import { orderRecordSchema } from './order-record.js';
 import { type RequestLimits, UpstreamHttpClient } from './upstream-http-client.js';
@@ -10,8 +11,7 @@ const MAX_BODY_BYTES = 20_000_000;
 const PAGE_SIZE = 1000;
 const MAX_PAGE_COUNT = 200;
 
-const originSchema = z
-  .url({ protocol: /^https?$/ })
+const originSchema = httpUrlSchema
   .transform((text) => new URL(text))
   .refine((url) => url.href === `${url.origin}/`, 'must be an origin without a path')
   .transform((url) => url.origin);

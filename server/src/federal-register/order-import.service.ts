@@ -5,6 +5,7 @@ import { Clock } from '../clock/clock.js';
 import { OrderChangesService } from '../orders/order-changes.service.js';
 import { OrderEntity } from '../orders/order.entity.js';
 import { formatIssues } from '../utils/error-message.js';
+import { splitIntoBatches } from '../utils/split-into-batches.js';
 import { FederalRegisterClient } from './federal-register-client.js';
 import { mergeRecords, METADATA_COLUMNS, type OrderMetadata } from './merge-records.js';
 import { type OrderRecord, orderRecordSchema } from './order-record.js';
@@ -65,10 +66,12 @@ export class OrderImportService {
     const changedOrders = orders.filter(
       (order) => !isDeepStrictEqual(order, storedOrders.get(order.documentNumber)),
     );
-    for (let index = 0; index < changedOrders.length; index += UPSERT_BATCH_SIZE) {
-      const batch = changedOrders
-        .slice(index, index + UPSERT_BATCH_SIZE)
-        .map((order) => ({ ...order, publishedAt: getPublishedAt(order.publicationDate), fetchedAt }));
+    const changedRows = changedOrders.map((order) => ({
+      ...order,
+      publishedAt: getPublishedAt(order.publicationDate),
+      fetchedAt,
+    }));
+    for (const batch of splitIntoBatches(changedRows, UPSERT_BATCH_SIZE)) {
       await manager.upsert(OrderEntity, batch, ['documentNumber']);
     }
 

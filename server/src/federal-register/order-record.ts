@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { storableDateSchema } from '../database/storable-date.schema.js';
 import { documentNumberSchema } from '../orders/document-number.schema.js';
+import { httpUrlSchema } from '../utils/http-url.schema.js';
 
 /** PostgreSQL can store neither NUL nor an unpaired surrogate. */
 const storableTextSchema = z
@@ -11,7 +12,7 @@ const storableTextSchema = z
 const optionalTextSchema = storableTextSchema.nullish().transform((text) => text || null);
 
 /** Phones open these links, so no other scheme may reach them. */
-const linkSchema = storableTextSchema.pipe(z.url({ protocol: /^https?$/ }));
+const linkSchema = storableTextSchema.pipe(httpUrlSchema);
 
 export const orderRecordSchema = z.object({
   document_number: documentNumberSchema,

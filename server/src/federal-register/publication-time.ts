@@ -6,9 +6,11 @@ import { addDays } from '../utils/calendar-date.js';
 dayjs.extend(utc);
 dayjs.extend(timezone);
 
+export const PUBLICATION_TIME_ZONE = 'America/New_York';
+
 /** The API has dates only. Each issue is due at 06:00 in Washington. */
 export function getPublishedAt(publicationDate: string): Date {
-  return dayjs.tz(`${publicationDate} 06:00`, 'America/New_York').toDate();
+  return dayjs.tz(`${publicationDate} 06:00`, PUBLICATION_TIME_ZONE).toDate();
 }
 
 /** Returns the latest publication date whose issue is published at `now`. */

@@ -10,7 +10,7 @@ export interface AnchorDates {
   effectiveDate: string | null;
 }
 
-export interface DateMention {
+interface DateMention {
   date: string;
   /** Offset of the mention in its sentence. */
   offset: number;

@@ -16,7 +16,7 @@ import { OrderTextEntity } from './order-text.entity.js';
 import { parseOrderText } from './parse-order-text.js';
 
 /** `missing`: no format has the text. `unavailable` and `rate_limited`: the upstream service failed. */
-export type DownloadOutcome = 'stored' | 'missing' | 'unavailable' | 'rate_limited';
+type DownloadOutcome = 'stored' | 'missing' | 'unavailable' | 'rate_limited';
 
 type DownloadTarget = Pick<OrderEntity, 'documentNumber' | 'textSource' | 'textStatus'>;
 type ParsedText = ReturnType<typeof parseOrderText>;

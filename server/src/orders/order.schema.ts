@@ -10,7 +10,7 @@ import {
 import { citedStatementSchema, summarySchema } from '../summaries/summary.schema.js';
 import { affectedGroupSchema, topicSchema } from '../summaries/taxonomy.js';
 
-export const orderSchema = z
+const orderSchema = z
   .object({
     documentNumber: z.string(),
     eoNumber: z.int32().nullable(),

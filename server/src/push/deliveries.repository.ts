@@ -39,7 +39,7 @@ export interface DeliveryBatch {
   batchIndex: number;
 }
 
-export interface Recipient {
+interface Recipient {
   installId: string;
   token: string;
 }

@@ -2,6 +2,7 @@ import { Injectable, Logger } from '@nestjs/common';
 import { Any, DataSource } from 'typeorm';
 import { Clock } from '../clock/clock.js';
 import { OrderEntity } from '../orders/order.entity.js';
+import { splitIntoBatches } from '../utils/split-into-batches.js';
 import { buildBreakingAlert } from './breaking-alert.js';
 import { DeliveriesRepository, type DeliveryBatch } from './deliveries.repository.js';
 import { InstallsRepository } from './installs.repository.js';
@@ -32,12 +33,12 @@ export class DeliveryService {
     const installIds = await this.deliveries.findInstallIds(batch);
 
     const results: SendResult[] = [];
-    for (let index = 0; index < installIds.length; index += CHUNK_SIZE) {
+    for (const chunk of splitIntoBatches(installIds, CHUNK_SIZE)) {
       if (this.clock.getNow() >= alert.expiresAt) {
-        this.logger.warn(`${batchLabel}: expired with ${installIds.length - index} deliveries pending`);
+        this.logger.warn(`${batchLabel}: expired after ${results.length} of ${installIds.length} deliveries`);
         return;
       }
-      results.push(...(await this.deliverChunk(batch, installIds.slice(index, index + CHUNK_SIZE), alert)));
+      results.push(...(await this.deliverChunk(batch, chunk, alert)));
     }
 
     const hasFailures = results.some(({ outcome }) => outcome !== 'sent' && outcome !== 'invalid_token');

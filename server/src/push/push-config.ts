@@ -2,6 +2,7 @@ import { createPrivateKey } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 import { type Environment, parseEnvironment } from '../config/parse-environment.js';
+import { httpUrlSchema } from '../utils/http-url.schema.js';
 
 /** A schema from a file path to its parsed content. Its error never quotes the value or the secret content. */
 function createFileSchema<Content>(description: string, parseContent: (text: string) => Content) {
@@ -37,7 +38,7 @@ const serviceAccountSchema = z.object({
   project_id: z.string(),
   client_email: z.string(),
   private_key: createPrivateKeySchema('rsa'),
-  token_uri: z.url(),
+  token_uri: httpUrlSchema,
 });
 
 const fcmCredentialsSchema = z.object({
@@ -47,7 +48,7 @@ const fcmCredentialsSchema = z.object({
 });
 
 const fcmEnvironmentSchema = fcmCredentialsSchema.extend({
-  FCM_BASE_URL: z.url({ protocol: /^https?$/ }).default('https://fcm.googleapis.com'),
+  FCM_BASE_URL: httpUrlSchema.default('https://fcm.googleapis.com'),
 });
 
 export type ApnsConfig = z.output<typeof apnsEnvironmentSchema>;

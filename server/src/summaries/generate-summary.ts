@@ -4,7 +4,7 @@ import type { LanguageModel } from './language-model.js';
 import { type ReplyResult, requestValidReply, type SummaryFailure } from './request-valid-reply.js';
 import { splitSource } from './split-source.js';
 import type { SummaryContent } from './summary.entity.js';
-import type { NumberedSentence, OrderRecord, SummarySource } from './summary-prompt.js';
+import type { NumberedSentence, PromptRecord, SummarySource } from './summary-prompt.js';
 import type { ReplyStatement, SummaryReply } from './summary-reply.js';
 import { getCitedSentences } from './validation/find-violations.js';
 
@@ -52,7 +52,7 @@ function buildSummaryContent(reply: SummaryReply, sentences: Sentence[]): Summar
 /** @throws ModelUnavailableError */
 export async function generateSummary(
   model: LanguageModel,
-  record: OrderRecord,
+  record: PromptRecord,
   { paragraphs, hasImages }: Pick<OrderTextEntity, 'paragraphs' | 'hasImages'>,
   signal?: AbortSignal,
 ): Promise<SummaryResult> {

@@ -3,6 +3,7 @@ import { zodResponseFormat } from 'openai/helpers/zod';
 import { z } from 'zod';
 import { type Environment, parseEnvironment } from '../config/parse-environment.js';
 import { getErrorMessage } from '../utils/error-message.js';
+import { httpUrlSchema } from '../utils/http-url.schema.js';
 import {
   type ChatMessage,
   type Completion,
@@ -17,7 +18,7 @@ import { retryRateLimited } from './retry-rate-limited.js';
 const MAX_TIMEOUT_MS = 300_000;
 
 const languageModelEnvironmentSchema = z.object({
-  LLM_BASE_URL: z.url({ protocol: /^https?$/ }),
+  LLM_BASE_URL: httpUrlSchema,
   LLM_MODEL: z.string(),
   LLM_API_KEY: z.string().optional(),
   LLM_MAX_INPUT_TOKENS: z.coerce.number().int().min(8000).default(24_000),

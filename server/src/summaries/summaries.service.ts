@@ -11,7 +11,7 @@ import { SummaryEntity } from './summary.entity.js';
 import { PROMPT_VERSION } from './summary-instructions.js';
 
 /** `skipped`: the order has no text, its text was replaced meanwhile, or it is already summarized. */
-export type SummaryOutcome = 'ready' | 'failed' | 'skipped';
+type SummaryOutcome = 'ready' | 'failed' | 'skipped';
 
 @Injectable()
 export class SummariesService {

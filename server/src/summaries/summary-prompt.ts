@@ -3,7 +3,7 @@ import type { OrderEntity } from '../orders/order.entity.js';
 import type { ChatMessage } from './language-model.js';
 import { SUMMARY_INSTRUCTIONS } from './summary-instructions.js';
 
-export type OrderRecord = Pick<OrderEntity, 'title' | 'eoNumber' | 'signingDate' | 'publicationDate'>;
+export type PromptRecord = Pick<OrderEntity, 'title' | 'eoNumber' | 'signingDate' | 'publicationDate'>;
 
 export interface NumberedSentence {
   /** The 1-based position in the whole order, also when a prompt holds only some of its sentences. */
@@ -13,7 +13,7 @@ export interface NumberedSentence {
 
 /** Everything that the model sees of an order, and therefore all that its reply may rely on. */
 export interface SummarySource {
-  record: OrderRecord;
+  record: PromptRecord;
   sentences: NumberedSentence[];
   hasImages: boolean;
   extent: 'whole' | 'part' | 'excerpts';
@@ -39,7 +39,7 @@ function escapeText(text: string): string {
 }
 
 /** The president is left out, because the name must not influence the wording or the score. */
-export function formatRecord({ title, eoNumber, signingDate, publicationDate }: OrderRecord): string {
+export function formatRecord({ title, eoNumber, signingDate, publicationDate }: PromptRecord): string {
   return [
     `Title: ${escapeText(title)}`,
     `Executive order number: ${eoNumber ?? 'none'}`,

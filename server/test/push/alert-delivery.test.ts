@@ -23,7 +23,7 @@ test('the workers of two replicas send each install the alert once', async () =>
 
   await replica.get(AlertsService).enqueueBreakingAlerts();
 
-  await expect.poll(() => dataSource.manager.count(PendingDeliveryEntity), { timeout: 30_000 }).toBe(0);
+  await expect.poll(() => dataSource.manager.count(PendingDeliveryEntity)).toBe(0);
   expect(getSentTokens()).toEqual(tokens);
 });
 

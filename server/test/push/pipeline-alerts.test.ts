@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { buildFakeReply, FakeLanguageModel } from '../../dev/fake-language-model.js';
 import { InstallEntity } from '../../src/push/install.entity.js';
 import { createPushService } from '../../src/push/native-push-service.js';
+import { FakeHighImpactModel } from '../support/breaking-app.js';
 import { createDatedRecord, createRecord } from '../support/federal-register-records.js';
 import { startPushServers } from '../support/push-servers.js';
 import { createTestApp } from '../support/test-app.js';
@@ -17,17 +17,10 @@ const TOPICS_BY_TOKEN = {
 };
 const MATCHING_TOKENS = { apns: ['a1', 'a2'], fcm: ['fcm:1', 'fcm:2'] };
 
-class FakeBreakingTradeModel extends FakeLanguageModel {
-  async requestCompletion(messages) {
-    const reply = { ...buildFakeReply(messages), impactScore: 5, topics: ['trade'] };
-    return { outcome: 'complete', content: JSON.stringify(reply) };
-  }
-}
-
 async function createAlertingApp() {
   const servers = await startPushServers();
   const adapters = {
-    languageModel: new FakeBreakingTradeModel(),
+    languageModel: new FakeHighImpactModel(),
     pushService: createPushService(servers.environment),
   };
   const testApp = await createTestApp({ adapters });
@@ -48,7 +41,7 @@ test('a server with the pipeline enabled sends a new order to the matching insta
 
   await createTestApp({ adapters, config: { ...config, isPipelineEnabled: true } });
 
-  await expect.poll(getRequestedTokens, { timeout: 30_000 }).toEqual(MATCHING_TOKENS);
+  await expect.poll(getRequestedTokens).toEqual(MATCHING_TOKENS);
 });
 
 test('a single run without workers delivers its alerts before it returns', async () => {

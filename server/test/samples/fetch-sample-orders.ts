@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import request from 'supertest';
 import { loadSampleConfig } from '../../dev/dev-config.js';
 import { dropSchema } from '../../dev/local-database.js';
@@ -6,6 +5,7 @@ import { importSamples } from '../../dev/sample-orders/import-samples.js';
 import { createSampleAdapters } from '../../dev/sample-orders/sample-adapters.js';
 import { createApp } from '../../src/create-app.js';
 import { orderDetailSchema, orderPageSchema } from '../../src/orders/order.schema.js';
+import { createTestSchemaName } from '../support/test-database.js';
 
 function createAdapters(instant: string) {
   return createSampleAdapters({ getNow: () => new Date(instant) });
@@ -13,7 +13,7 @@ function createAdapters(instant: string) {
 
 /** Imports the samples into one temporary schema at each instant in turn, and returns what the API then serves. */
 export async function fetchSampleOrders(...instants: string[]) {
-  const config = loadSampleConfig({ SAMPLE_SCHEMA: `test_${randomUUID().replaceAll('-', '')}` });
+  const config = loadSampleConfig({ SAMPLE_SCHEMA: createTestSchemaName() });
   try {
     for (const instant of instants) await importSamples(config, createAdapters(instant));
     const app = await createApp(config, createAdapters(instants.at(-1)));

@@ -1,11 +1,10 @@
 import { generateKeyPairSync } from 'node:crypto';
-import { once } from 'node:events';
 import { writeFile } from 'node:fs/promises';
 import { createSecureServer, type Http2Session, type IncomingHttpHeaders } from 'node:http2';
-import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { generate } from 'selfsigned';
+import { listenOnLoopback } from './loopback.js';
 import { verifyJwt } from './verify-jwt.js';
 
 const TEAM_ID = 'TEAM123456';
@@ -73,12 +72,12 @@ export async function startApnsServer(
   );
   const sessions: Http2Session[] = [];
   server.on('session', (session) => sessions.push(session));
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const host = await listenOnLoopback(server);
 
   return {
     certificatePath,
     environment: {
-      APNS_BASE_URL: `https://127.0.0.1:${(server.address() as AddressInfo).port}`,
+      APNS_BASE_URL: `https://${host}`,
       APNS_KEY_FILE: keyPath,
       APNS_KEY_ID: 'KEY1234567',
       APNS_TEAM_ID: TEAM_ID,

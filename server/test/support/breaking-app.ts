@@ -1,11 +1,12 @@
 import { buildFakeReply, FakeLanguageModel } from '../../dev/fake-language-model.js';
 import { createTestApp } from './test-app.js';
 
-class FakeHighImpactModel extends FakeLanguageModel {
+/** Makes every order a Breaking one about trade. */
+export class FakeHighImpactModel extends FakeLanguageModel {
   override async requestCompletion(messages) {
     return {
       outcome: 'complete' as const,
-      content: JSON.stringify({ ...buildFakeReply(messages), impactScore: 5 }),
+      content: JSON.stringify({ ...buildFakeReply(messages), impactScore: 5, topics: ['trade'] }),
     };
   }
 }

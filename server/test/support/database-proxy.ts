@@ -1,7 +1,7 @@
-import { once } from 'node:events';
-import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
+import { connect, createServer, type Socket } from 'node:net';
 import { onTestFinished } from 'vitest';
 import type { DatabaseConfig } from '../../src/database/database-config.js';
+import { listenOnLoopback } from './loopback.js';
 
 /** Starts a loopback TCP proxy to the test database, so that a test can cut one process off from it. */
 export async function startDatabaseProxy(database: DatabaseConfig) {
@@ -29,10 +29,9 @@ export async function startDatabaseProxy(database: DatabaseConfig) {
     }
     clientSocket.on('data', (data) => lastStatement?.test(data.toString()) && disconnect());
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  url.host = await listenOnLoopback(server);
   onTestFinished(() => void server.close());
 
-  url.host = `127.0.0.1:${(server.address() as AddressInfo).port}`;
   return {
     database: { ...database, url: url.href },
     disconnect,

@@ -1,10 +1,9 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { writeFile } from 'node:fs/promises';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
+import { listenOnLoopback } from './loopback.js';
 import { verifyJwt } from './verify-jwt.js';
 
 const PROJECT_ID = 'hereby-test';
@@ -71,9 +70,8 @@ export async function startFcmServer(
       })
       .catch(() => response.destroy());
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
 
-  const baseUrl = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  const baseUrl = `http://${await listenOnLoopback(server)}`;
   const serviceAccountPath = join(directory, 'fcm-service-account.json');
   const serviceAccount = {
     project_id: PROJECT_ID,

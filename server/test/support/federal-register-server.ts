@@ -1,10 +1,9 @@
-import { once } from 'node:events';
 import { createServer, type IncomingHttpHeaders, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { parse } from 'node:path';
 import { createOrderHtml, createOrderXml } from './federal-register-records.js';
+import { listenOnLoopback } from './loopback.js';
 
-export type Responder = (response: ServerResponse, url: URL) => unknown;
+type Responder = (response: ServerResponse, url: URL) => unknown;
 
 /** A request is for `records`, or for a text file such as `2030-90001.xml`, `.txt` or `.htm` (govinfo). */
 const RECORDS_RESOURCE = 'records';
@@ -36,8 +35,7 @@ export class FakeFederalRegisterServer {
   });
 
   async start(): Promise<void> {
-    await once(this.server.listen(0, '127.0.0.1'), 'listening');
-    this.origin = `http://127.0.0.1:${(this.server.address() as AddressInfo).port}`;
+    this.origin = `http://${await listenOnLoopback(this.server)}`;
   }
 
   stop(): void {

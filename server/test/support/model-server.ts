@@ -1,11 +1,10 @@
-import { once } from 'node:events';
 import { createServer, type IncomingHttpHeaders } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { onTestFinished } from 'vitest';
 import { FakeEmbeddingModel } from '../../dev/fake-embedding-model.js';
 import { buildFakeReply } from '../../dev/fake-language-model.js';
 import type { ChatMessage } from '../../src/summaries/language-model.js';
+import { listenOnLoopback } from './loopback.js';
 
 interface ModelRequest {
   path?: string;
@@ -58,9 +57,9 @@ export async function startModelServer(
     response.writeHead(status, { 'content-type': 'application/json', ...headers }).flushHeaders();
     if (body !== undefined) response.end(JSON.stringify(body));
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const host = await listenOnLoopback(server);
 
   const stopServer = () => void server.close().closeAllConnections();
   onTestFinished(stopServer);
-  return { baseUrl: `http://127.0.0.1:${(server.address() as AddressInfo).port}/v1`, requests, stopServer };
+  return { baseUrl: `http://${host}/v1`, requests, stopServer };
 }

@@ -29,7 +29,7 @@ export async function createTestApp(options: TestAppOptions = {}) {
   const upstream = await startUpstream();
   const database = options.config?.database ?? (await createTestDatabase()).config;
   const config = {
-    ...loadServerConfig({ DATABASE_URL: database.url }),
+    ...loadServerConfig({ DATABASE_URL: database.url, HOST: '127.0.0.1', PORT: '0' }),
     isPipelineEnabled: false,
     ...options.config,
     database,
@@ -46,7 +46,7 @@ export async function createTestApp(options: TestAppOptions = {}) {
   const dataSource = app.get(DataSource);
   // A test of shutdown has already closed the app.
   onTestFinished(() => (dataSource.isInitialized ? app.close() : undefined));
-  await app.listen(0, '127.0.0.1');
+  await app.listen(config.port, config.host);
   const api = supertest(app.getHttpServer());
 
   /** Reads every page, as the phone app does. */
