@@ -4,19 +4,14 @@ import type { Adapters } from './adapters.module.js';
 import { ConfigurationError } from './config/parse-environment.js';
 import type { ServerConfig } from './config/server-config.js';
 import { createApp } from './create-app.js';
-import { isConnectionError } from './database/connection-error.js';
+import { handleUnhandledRejection } from './job-queue/unhandled-rejection.js';
 import { getErrorMessage } from './utils/error-message.js';
 
 const logger = new Logger('Server');
 
 /** Listens until SIGINT or SIGTERM, which stop the pipeline and let active requests finish. */
 export async function startServer(config: ServerConfig, adapters: Adapters): Promise<NestExpressApplication> {
-  // pg-boss 10 does not await the query that records a job's outcome, so a database outage at that moment
-  // would end the process. The job is retried when it expires.
-  process.on('unhandledRejection', (error) => {
-    if (!isConnectionError(error)) throw error;
-    logger.error(`A background query failed: ${getErrorMessage(error)}`);
-  });
+  process.on('unhandledRejection', handleUnhandledRejection);
 
   const app = await createApp(config, adapters);
   app.enableShutdownHooks();

@@ -1,15 +1,14 @@
-import { Injectable, Logger, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
+import { Injectable, Logger, type OnModuleInit } from '@nestjs/common';
 import PgBoss from 'pg-boss';
 import { DataSource, type EntityManager } from 'typeorm';
 import { ServerConfig } from '../config/server-config.js';
+import { runWithSetupLock } from '../job-queue/setup-lock.js';
 import { getErrorMessage } from '../utils/error-message.js';
 import type { DeliveryBatch } from './deliveries.repository.js';
 import { DeliveryService } from './delivery.service.js';
 
 const QUEUE_NAME = 'alert-delivery';
 const WORKER_COUNT = 4;
-/** The maintenance task of pg-boss can take 4 minutes to detect a timeout, too long for a 15-minute target. */
-const TIMEOUT_CHECK_INTERVAL_MS = 15_000;
 
 const JOB_OPTIONS = {
   /** The job of a killed worker is retried after this timeout. Leases make an overlap with a slow one safe. */
@@ -21,9 +20,8 @@ const JOB_OPTIONS = {
 };
 
 @Injectable()
-export class DeliveryQueue implements OnModuleInit, OnModuleDestroy {
+export class DeliveryQueue implements OnModuleInit {
   private readonly logger = new Logger(DeliveryQueue.name);
-  private timeoutCheckTimer?: NodeJS.Timeout;
 
   constructor(
     private readonly jobQueue: PgBoss,
@@ -33,11 +31,7 @@ export class DeliveryQueue implements OnModuleInit, OnModuleDestroy {
   ) {}
 
   async onModuleInit(): Promise<void> {
-    await this.dataSource.transaction(async (manager) => {
-      // `createQueue` deadlocks when several replicas start together on a new database.
-      await manager.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [QUEUE_NAME]);
-      await this.jobQueue.createQueue(QUEUE_NAME);
-    });
+    await runWithSetupLock(this.dataSource, () => this.jobQueue.createQueue(QUEUE_NAME));
     if (!this.config.isPipelineEnabled) return;
 
     for (let index = 0; index < WORKER_COUNT; index += 1) {
@@ -45,15 +39,6 @@ export class DeliveryQueue implements OnModuleInit, OnModuleDestroy {
         for (const job of jobs) await this.runJob(job);
       });
     }
-    this.timeoutCheckTimer = setInterval(() => {
-      this.jobQueue
-        .expire()
-        .catch((error) => this.logger.error(`Cannot expire jobs: ${getErrorMessage(error)}`));
-    }, TIMEOUT_CHECK_INTERVAL_MS);
-  }
-
-  onModuleDestroy(): void {
-    clearInterval(this.timeoutCheckTimer);
   }
 
   /** Inserts one job for each batch, in the transaction of `manager`. */

@@ -1,9 +1,7 @@
 import PgBoss from 'pg-boss';
-import { afterEach, expect, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { PipelineService } from '../../src/pipeline/pipeline.service.js';
 import { createTestApp } from '../support/test-app.js';
-
-afterEach(() => vi.restoreAllMocks());
 
 async function startScheduler(isPipelineEnabled = true) {
   const endlessRun = new Promise<never>(() => {});
@@ -18,12 +16,12 @@ test('a complete run starts with the server', async () => {
   expect(runPipeline).toHaveBeenCalledWith('complete');
 });
 
-test('a poll is scheduled every 10 minutes and a complete run every day', async () => {
+test('a poll is scheduled every 10 minutes from minute 1 and a complete run every day', async () => {
   const { jobQueue } = await startScheduler();
 
   expect(await jobQueue.getSchedules()).toMatchObject([
-    { name: 'pipeline-recent', cron: '*/10 * * * *' },
-    { name: 'pipeline-complete', cron: '5 3 * * *' },
+    { name: 'pipeline-recent', cron: '1-59/10 * * * *' },
+    { name: 'pipeline-complete', cron: '5 3 * * *', timezone: 'America/New_York' },
   ]);
 });
 
@@ -33,7 +31,7 @@ test('a scheduled job completes while its run continues', async () => {
   const jobId = await vi.waitUntil(() => jobQueue.send('pipeline-recent', {}), { timeout: 30_000 });
 
   await expect
-    .poll(() => jobQueue.getJobById('pipeline-recent', jobId), { timeout: 30_000 })
+    .poll(() => jobQueue.getJobById('pipeline-recent', jobId))
     .toMatchObject({ state: 'completed' });
   expect(runPipeline).toHaveBeenCalledWith('recent');
 });
