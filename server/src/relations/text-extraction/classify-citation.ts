@@ -1,24 +1,28 @@
-import { CONJUNCTION, PROVISION_NAME, PROVISION_PREFIX } from './citation-context.js';
 import { createAlternation } from './create-alternation.js';
+import { PROVISION_NAME, PROVISION_PREFIX } from './provisions.js';
 
 /** A whole order, some of its text, a measure that it imposed, or a council or deadline that it set up. */
 export type TargetKind = 'order' | 'provision' | 'measure' | 'creation';
 
 const MAX_CONTEXT_LENGTH = 300;
 
-const BOUNDARY = String.raw`(?:^|[,;:.—]|\b(?:(?:order|direct)(?:ed)? that|at which time|whereupon|revocations?))`;
-const FILLER = String.raw`(?: ?\(\w{1,5}\)| ?(?:therefore|accordingly|both|each of|all of)){0,2} ?`;
+export const CONJUNCTION = '(?:and|as well as|together with|along with)';
+
+const BOUNDARY = String.raw`(?:^|[,;:.—]|\b(?:(?:order|direct)(?:ed)? that|hereby declare that|at which time|whereupon|revocations?|States of America))`;
+const FILLER = String.raw`(?: ?\(\w{1,5}\)| ?(?:therefore|accordingly|in addition|both|each of|all of|its successor)){0,2} ?`;
 const PHRASE_START = String.raw`(?:${BOUNDARY}|\b${CONJUNCTION})${FILLER}`;
 const NEXT_CONJUNCT = `[,;]{0,2} ${CONJUNCTION}${FILLER}`;
 
 const MODIFIERS = String.raw`(?:(?!(?:of|to|in|by|with|under) )[\w'’-]+ |rates? of ){0,5}`;
 const DOCUMENT_NOUN = '(?:memorand(?:um|a)|proclamations?|directives?|orders?)';
-const WORDING_NOUN = '(?:number|word|phrase|term|date|reference|list|table|definition)s?';
+const WORDING_NOUN =
+  '(?:number|word|phrase|term|date|reference|list|table|definition|membership|order of succession)s?';
+const BODY_NOUN = '(?:board|commission|committee|council|group|panel|task force)';
 const MEASURE_NOUN = createAlternation(`
   duty duties tariffs? sanctions? prohibitions? restrictions? requirements? measures? delegations?
   designations? exemptions? exclusions? suspensions? amendments?`);
 const ORIGIN_VERB =
-  '(?:imposed|made|contained|set forth|established|created|declared|prescribed|provided(?: for)?|described|specified)';
+  '(?:imposed|effectuated|made|contained|set forth|established|created|declared|prescribed|provided(?: for)?|described|specified)';
 const ORIGIN = `(?:in|by|under|pursuant to|of) (?:${PROVISION_PREFIX})?`;
 
 /** Each pattern is matched against the end of the words before a citation. The first match decides. */
@@ -29,6 +33,8 @@ const KIND_SOURCES: [TargetKind, string][] = [
   ['provision', `${PHRASE_START}${PROVISION_NAME}, `],
   // "The list of ports in section 2 of"
   ['provision', `${PHRASE_START}the ${WORDING_NOUN} (?:[^,;]{1,60} )?in (?:${PROVISION_PREFIX})?`],
+  // "(a) The Buoy Council,"
+  ['creation', `^(?! )${FILLER}${MODIFIERS}${BODY_NOUN}(?: (?:on|for|of) [^,;]{1,80})?[,;] `],
   // "Accordingly,"
   ['order', `${BOUNDARY}${FILLER}`],
   // "Effective May 1, 2030"
@@ -48,13 +54,15 @@ const KIND_SOURCES: [TargetKind, string][] = [
   // "and amendments thereto, including"
   [
     'order',
-    String.raw`${PHRASE_START}(?:all )?(?:amendments thereto|${MODIFIERS}executive orders[^,]{0,80}), including `,
+    String.raw`${PHRASE_START}(?:all )?(?:amendments thereto|${MODIFIERS}(?:executive|prior|previous|related) orders[^,]{0,80}), including `,
   ],
   // "The additional duties imposed under the Act in"
   [
     'measure',
     String.raw`${PHRASE_START}(?:the|all|any) ${MODIFIERS}${MEASURE_NOUN}(?:[ ,][^;]{0,80}\b${ORIGIN_VERB}\b[^,;]{0,40})? ${ORIGIN}`,
   ],
+  // "The Harbor Manual, prescribed by"
+  ['provision', ' prescribed by '],
   // "The Buoy Council established by"
   ['creation', `(?:established|created|declared|specified|set forth) ${ORIGIN}`],
 ];
@@ -65,12 +73,12 @@ const KIND_PATTERNS = KIND_SOURCES.map(([kind, source]) => ({
 
 /** In "licenses issued under the Act, {90001}, and {90002}", the commas do not start a new phrase. */
 const DERIVED_INSTRUMENT =
-  /\b(?:(?:issued|taken|promulgated|adopted|granted) (?:under|pursuant to|to implement)|implementing|enforcing) /;
-const PURPOSE_CLAUSE = /\b(?:To|[Ii]n order to) .{1,400}, /;
+  /\b(?:(?:issued|taken|promulgated|adopted|granted|awarded|approved) (?:under|pursuant to|to implement)|implementing|enforcing) /;
+const INTRODUCTION = /\b(?:To|[Ii]n order to|By the authority) .{1,400}, /;
 
 /** Returns what a citation denotes after the words `textBefore`, or undefined when it is only a mention. */
 export function classifyCitation(textBefore: string): TargetKind | undefined {
-  const context = textBefore.replace(PURPOSE_CLAUSE, ', ').slice(-MAX_CONTEXT_LENGTH);
+  const context = textBefore.replace(INTRODUCTION, ', ').slice(-MAX_CONTEXT_LENGTH);
   if (DERIVED_INSTRUMENT.test(context.split(/ ordered that|;/).at(-1) ?? '')) return undefined;
   return KIND_PATTERNS.find(({ pattern }) => pattern.test(context))?.kind;
 }

@@ -1,18 +1,17 @@
-import type { Paragraph, SourceSpan } from '../../order-text/order-text.schema.js';
-import { type Sentence, splitSentences } from '../../order-text/split-sentences.js';
+import type { Paragraph } from '../../order-text/order-text.schema.js';
+import { splitSentences } from '../../order-text/split-sentences.js';
 import { isRepeal } from '../legal-status.js';
 import type { TextRelation } from '../text-relations.entity.js';
-import { removeAmendmentHistory } from './citation-context.js';
-import { LIST_TOKEN, markCitations, parseEoNumbers } from './citations.js';
-import { type Clause, findClauses } from './find-clauses.js';
+import { LIST_TOKEN, markCitations } from './citations.js';
+import { findClauses } from './find-clauses.js';
 import { findListItems } from './find-list-items.js';
-import { findTargets } from './find-targets.js';
+import { findRetainedEoNumbers } from './find-retained-eo-numbers.js';
 import { maskQuotations } from './mask-quotations.js';
 import { resolveBackReferences } from './resolve-back-references.js';
-import { hasScopeLimit } from './scope-limits.js';
+import { resolveClause } from './resolve-clause.js';
 
 /** Increment after any change to the output. The next pipeline run then extracts all stored texts again. */
-export const EXTRACTOR_VERSION = 6;
+export const EXTRACTOR_VERSION = 7;
 
 /** Bounds the work for one sentence, measured without its titles, dates and quotations. */
 const MAX_SENTENCE_LENGTH = 3000;
@@ -31,35 +30,13 @@ export function extractTextRelations(paragraphs: Paragraph[]): TextRelation[] {
     const listItems = sentence.text.includes(LIST_TOKEN) ? findListItems(sentences, index) : [];
     return findClauses(sentence.text).flatMap((clause) => resolveClause(clause, sentence.span, listItems));
   });
-  return mergeRelations(relations);
-}
 
-function resolveClause(clause: Clause, span: SourceSpan, listItems: Sentence[]): TextRelation[] {
-  const { type, targets, isScopeLimited } = clause;
-  return targets.flatMap(({ token, kind }) => {
-    // Continuing a council extends the order that set it up. Ending the council does not revoke that order.
-    if (kind === 'creation' && type !== 'extends') return [];
-
-    const isPartial = isScopeLimited || kind === 'provision' || kind === 'measure';
-    if (token !== LIST_TOKEN) {
-      return parseEoNumbers(token).map((toEoNumber) => ({
-        toEoNumber,
-        type,
-        isPartial,
-        sourceSpans: [span],
-      }));
-    }
-
-    return listItems.flatMap((item) => {
-      const itemClause = {
-        type,
-        targets: findTargets(removeAmendmentHistory(item.text)),
-        isScopeLimited: isPartial || hasScopeLimit('', item.text),
-      };
-      const sourceSpans = item.span === span ? [span] : [span, item.span];
-      return resolveClause(itemClause, span, []).map((relation) => ({ ...relation, sourceSpans }));
-    });
-  });
+  const retainedEoNumbers = new Set(sentences.flatMap(({ text }) => findRetainedEoNumbers(text)));
+  return mergeRelations(relations).map((relation) =>
+    isRepeal(relation.type) && retainedEoNumbers.has(relation.toEoNumber)
+      ? { ...relation, isPartial: true }
+      : relation,
+  );
 }
 
 /** Joins the sentences of each relation. A whole action makes a partial one of the same effect redundant. */

@@ -1,6 +1,7 @@
 import type { LegalRelationType } from '../relation.schema.js';
-import { PROVISION_PREFIX, removeAmendmentHistory } from './citation-context.js';
 import { findObjectTargets, findSubjectTargets, type Target } from './find-targets.js';
+import { PROVISION_PREFIX } from './provisions.js';
+import { removeAmendmentHistory } from './remove-amendment-history.js';
 import { hasScopeLimit } from './scope-limits.js';
 import { VERB_PATTERNS, type VerbPattern } from './verb-patterns.js';
 
@@ -17,13 +18,18 @@ interface Verb extends VerbPattern {
 }
 
 const NEGATION_OR_CONDITION =
-  /(?:^|[.)] )(?:If|Unless|Until|Should|In the event|No|None|Neither)[ ,]|\b(?:[Nn]othing|no (?:provision|part)|whether)\b/;
-const OTHER_ACTING_ORDER = new RegExp(`^ by (?:${PROVISION_PREFIX})?\\{\\d`, 'i');
+  /(?:^|[.)] )(?:If|Unless|Until|Should|In the event|No|None|Neither)[ ,]|\b(?:[Nn]othing|no (?:provision|part)|not (?:my|the) intent\w*|authorized to determine|whether)\b/;
+
+/** In "is revoked by {90002}" and "shall be updated annually by the Secretary", this order does not act. */
+const OTHER_ACTOR = new RegExp(
+  String.raw`^ (?:\w+ly )?by (?:(?:${PROVISION_PREFIX})?\{\d|the (?:Act|Congress|Secretary|Director|Administrator)\b)`,
+  'i',
+);
 const RELATIVE_PRONOUN = /,? (?:(?:both|all|each) of )?which $/;
 
 /** In "{90001} is obsolete and (it) is revoked", the last verb shares the first subject. */
 const SHARED_SUBJECT =
-  /(?:^|[.)] |\b(?:determined?|find|extent) that )(\{[^}]+\}),? (?:is|are|has|have) (?:(?!\b(?:which|that)\b)[^,;{]){1,120}(?:,? and(?: it| they)?|, it) $/;
+  /(?:^|[.,)] |\b(?:determined?|find|extent) that )(\{[^}]+\}),? (?:is|are|has|have) (?:(?!\b(?:which|that)\b)[^,;{]){1,120}(?:,? and(?: it| they)?|, it) $/;
 const CLAUSE_SEPARATORS = [';', ', and ', ' and '];
 
 /** Returns one clause for each operative verb in a sentence whose citations are marked. */
@@ -35,7 +41,7 @@ export function findClauses(text: string): Clause[] {
     const [, textBefore] = splitBetweenVerbs(text, previousVerb, verb);
     const [textAfter] = splitBetweenVerbs(text, verb, nextVerb);
     const sentenceStart = text.slice(0, verb.startOffset);
-    if (NEGATION_OR_CONDITION.test(sentenceStart) || OTHER_ACTING_ORDER.test(textAfter)) return [];
+    if (NEGATION_OR_CONDITION.test(sentenceStart) || OTHER_ACTOR.test(textAfter)) return [];
 
     const subject = SHARED_SUBJECT.exec(sentenceStart)?.[1] ?? textBefore;
     const targets =

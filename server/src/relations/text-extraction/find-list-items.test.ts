@@ -12,6 +12,12 @@ test.each([
   ['The following are revoked and the councils that they set up are abolished:', 'revokes 90001'],
   ['The Executive Orders listed below are revoked.', 'revokes 90001'],
   ['I hereby revoke the following Executive Orders:', 'revokes 90001'],
+  ['The following Executive Orders and Presidential Memorandum are revoked:', 'revokes 90001'],
+  ['The following outdated Executive Orders are revoked:', 'revokes 90001'],
+  ['The following Executive Orders issued by my predecessor are revoked:', 'revokes 90001'],
+  ['This order revokes the following Executive Orders.', 'revokes 90001'],
+  ['Executive Orders 90007 and 90008 still apply. These orders are revoked:', 'revokes 90001'],
+  ['This order supersedes—', 'supersedes 90001'],
   ['This order supersedes:', 'supersedes 90001'],
   ['Section 2 of each of the following orders is revoked:', 'revokes 90001 in part'],
   ['The following orders are revoked to the extent that they cover ferries:', 'revokes 90001 in part'],
@@ -29,6 +35,8 @@ test.each([
   ['(ii) Executive Order 90001, except its Annex;', ['revokes 90001 in part']],
   ['(b) Executive Order 90001, only for ferries;', ['revokes 90001 in part']],
   ['(b) Executive Order 90001, as amended by Executive Orders 90002 and 90003;', ['revokes 90001']],
+  ['• Executive Order 90001', ['revokes 90001']],
+  ['(b) Buoy Council; Executive Order 90001.', []],
   ['(b) the guidance on Executive Order 90001.', []],
 ])('reads the item "%s" after an item that is no order', (item, expected) => {
   expect(listRelations('The following are revoked:', '(a) Proclamation 7001;', item)).toEqual(expected);

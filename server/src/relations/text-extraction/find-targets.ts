@@ -1,6 +1,6 @@
-import { CONJUNCTION, PROVISION_NAME, PROVISION_PREFIX } from './citation-context.js';
 import { CITATION_TOKEN } from './citations.js';
-import { classifyCitation, type TargetKind } from './classify-citation.js';
+import { classifyCitation, CONJUNCTION, type TargetKind } from './classify-citation.js';
+import { PROVISION_NAME, PROVISION_PREFIX } from './provisions.js';
 
 export interface Target {
   token: string;
@@ -29,12 +29,19 @@ const SUBJECT_SUFFIX = new RegExp(
   `[,—] ?$|^[^,;]*$|^, (?:which|that|\\w+ing)\\b[^,;]*$|[,;}] ${CONJUNCTION} [^,;]*$|“” $`,
 );
 
+const NEXT_CITATION = /^, [^,]*\{/;
+const SUBJECT_CONTINUATION = /^, (?:which|as|together|along|\w+ing)\b|\band\b/;
+
+/** The verb belongs to a later clause: "{90001}, and its rules shall be reviewed, and old permits are revoked". */
+const CLAUSE_BOUNDARY =
+  / ordered that |^(?:(?!\b(?:which|that|whose|extent|as)\b).){0,200}\b(?:is|are|shall)\b[^,;]{1,80}[,;] and \w/;
+
 const OBJECT_END =
   /\b(?:consistent with|in accordance with|in light of|subject to|except|but|by \w+ing|as follows)\b|, (?:pursuant to|under) /;
 
 /** Returns the citations that `phrase` denotes, as opposed to those that it only mentions. */
 export function findTargets(phrase: string): Target[] {
-  const gaps = phrase.split(new RegExp(CITATION_TOKEN));
+  const segments = phrase.split(new RegExp(CITATION_TOKEN));
   const matches = [...phrase.matchAll(new RegExp(CITATION_TOKEN, 'g'))];
 
   const targets: Target[] = [];
@@ -42,13 +49,13 @@ export function findTargets(phrase: string): Target[] {
   for (const [index, match] of matches.entries()) {
     // In "rules under {90001} and {90002}", the preposition governs both citations.
     const followsPreposition = index > 0 && kind !== 'order' && kind !== 'provision';
-    if (!followsPreposition || !continuesSeries(gaps.slice(index, -1))) {
-      kind = classifyCitation(gaps[index] ?? '');
+    if (!followsPreposition || !continuesSeries(segments.slice(index, -1))) {
+      kind = classifyCitation(segments[index] ?? '');
     }
 
     const textAfter = phrase.slice(match.index + match[0].length);
-    const canPrecedeProvision = kind === 'order' || (gaps[index] ?? '').endsWith('In ');
-    if (canPrecedeProvision && PROVISION_SUFFIX.test(gaps[index + 1] ?? '')) {
+    const canPrecedeProvision = kind === 'order' || (segments[index] ?? '').endsWith('In ');
+    if (canPrecedeProvision && PROVISION_SUFFIX.test(segments[index + 1] ?? '')) {
       targets.push({ token: match[0], kind: 'provision', textAfter });
     } else if (kind && TARGET_SUFFIX.test(textAfter)) {
       targets.push({ token: match[0], kind, textAfter });
@@ -70,15 +77,14 @@ export function findObjectTargets(phrase: string): Target[] {
 
 function endsIntroduction(textAfter: string): boolean {
   if (PROVISION_SUFFIX.test(textAfter)) return false;
-  const startsOtherSubject =
-    /^, [^,]*\{/.test(textAfter) && !/^, (?:which|as|\w+ing)\b|\band\b/.test(textAfter);
-  return startsOtherSubject || textAfter.includes(' ordered that ') || !SUBJECT_SUFFIX.test(textAfter);
+  const startsOtherSubject = NEXT_CITATION.test(textAfter) && !SUBJECT_CONTINUATION.test(textAfter);
+  return startsOtherSubject || CLAUSE_BOUNDARY.test(textAfter) || !SUBJECT_SUFFIX.test(textAfter);
 }
 
 /** A series needs a conjunction. The comma in "To carry out {90001}, {90002} is amended" starts a new phrase. */
-function continuesSeries(gaps: string[]): boolean {
-  for (const gap of gaps) {
-    const match = COORDINATION.exec(gap);
+function continuesSeries(segments: string[]): boolean {
+  for (const segment of segments) {
+    const match = COORDINATION.exec(segment);
     if (!match) return false;
     if (match.groups?.conjunction) return true;
   }

@@ -1,6 +1,7 @@
 import type { Sentence } from '../../order-text/split-sentences.js';
-import { removeAmendmentHistory } from './citation-context.js';
 import { CITATION_TOKEN, formatCitationToken, parseEoNumbers } from './citations.js';
+import { PROVISION_NAME } from './provisions.js';
+import { removeAmendmentHistory } from './remove-amendment-history.js';
 
 const MAX_SENTENCE_DISTANCE = 3;
 
@@ -11,20 +12,28 @@ const BACK_REFERENCE =
 const UNCITED_ORDER =
   /\b(?:any|all|other|prior|previous|previously issued|earlier|existing|agency|court|secretarial|secretary's|military|an?|the(?= executive)) (?:executive )?orders?\b/i;
 
+/** The subject of "(a) Section 2 is amended", which leaves out "of that order". */
+const UNATTRIBUTED_PROVISION = new RegExp(
+  String.raw`^(?:\(\w{1,5}\) )?(?=(?:sub)?section)${PROVISION_NAME}(?= (?:is|are) (?:hereby |further ){0,2}amended)`,
+  'i',
+);
+
 /** Replaces "that order" and "these orders" with the token of the orders that were cited just before. */
 export function resolveBackReferences(sentences: Sentence[]): Sentence[] {
-  return sentences.map(({ text, span }, index) => ({
-    span,
-    text: text.replace(BACK_REFERENCE, (reference, pluralSuffix: string | undefined, offset: number) => {
-      const precedingSentences = sentences.slice(Math.max(0, index - MAX_SENTENCE_DISTANCE), index);
-      const eoNumbers = findAntecedents([
-        ...precedingSentences.map((sentence) => sentence.text),
-        text.slice(0, offset),
-      ]);
-      const isUnambiguous = pluralSuffix ? eoNumbers.length > 1 : eoNumbers.length === 1;
-      return isUnambiguous ? formatCitationToken(eoNumbers) : reference;
-    }),
-  }));
+  const texts = sentences.map(({ text }) => text);
+  return sentences.map(({ text, span }, index) => {
+    const explicitText = text.replace(UNATTRIBUTED_PROVISION, '$& of that order');
+    const precedingTexts = texts.slice(Math.max(0, index - MAX_SENTENCE_DISTANCE), index);
+    return { text: replaceBackReferences(explicitText, precedingTexts), span };
+  });
+}
+
+function replaceBackReferences(text: string, precedingTexts: string[]): string {
+  return text.replace(BACK_REFERENCE, (reference, pluralSuffix: string | undefined, offset: number) => {
+    const eoNumbers = findAntecedents([...precedingTexts, text.slice(0, offset)]);
+    const isUnambiguous = pluralSuffix ? eoNumbers.length > 1 : eoNumbers.length === 1;
+    return isUnambiguous ? formatCitationToken(eoNumbers) : reference;
+  });
 }
 
 /** Returns the orders cited in the last of `texts` that names any order. */

@@ -6,9 +6,9 @@ const SCOPE_LIMITS = [
   /\b(?:sections?|parts?) .{1,80}\b(?:remains?|continues?) (?:in|effective)\b/i,
 ];
 
-/** These limit a verb only directly after it or its object. A limit to later transactions leaves no part of the order. */
+/** These limit a verb only directly after it or its object. */
 const TRAILING_SCOPE_LIMIT =
-  /^(?:[^{,;]{0,8}\{[^}]+\})?,? (?:but )?(?:only|solely|where|wherever|as to|for(?! \d| all purposes| the (?:reasons|purposes set))|with (?:respect|regard) to(?! \w+ occurring))\b/;
+  /^(?:[^{,;]{0,8}\{[^}]+\})?,? (?:but )?(?:only|solely|where|wherever|as to|for(?! \d| all purposes| the (?:reasons|purposes set))|with (?:respect|regard) to)\b/;
 
 /** Preserves what agencies did under an order, but no part of the order. */
 const SAVINGS_CLAUSE =
