@@ -49,11 +49,12 @@ export function deriveLegalStatuses(
 }
 
 function selectStatus(rankedRelations: Relation[]): DerivedStatus {
-  const [deciding] = rankedRelations;
-  const legalStatus = deciding ? getResultingStatus(deciding) : 'none_recorded';
-  if (!deciding || legalStatus === 'none_recorded') return { legalStatus, statusCause: null };
+  const [decidingRelation] = rankedRelations;
+  const legalStatus = decidingRelation ? getResultingStatus(decidingRelation) : 'none_recorded';
+  if (!decidingRelation || legalStatus === 'none_recorded') return { legalStatus, statusCause: null };
 
-  const { fromDoc, fromEoNumber, source } = findRepealInText(rankedRelations, legalStatus) ?? deciding;
+  const { fromDoc, fromEoNumber, source } =
+    findRepealInText(rankedRelations, legalStatus) ?? decidingRelation;
   return { legalStatus, statusCause: { documentNumber: fromDoc, eoNumber: fromEoNumber, source } };
 }
 

@@ -9,7 +9,7 @@ export const SEQUENCE_COLUMNS = {
   publicationDate: true,
 } as const;
 
-/** Sorts earlier orders first. Numbers are assigned in signing order; dates place the unnumbered orders. */
+/** Sorts earlier orders first. Numbers are assigned in signing order; an unnumbered order is compared by date. */
 export function compareOrders(first: SequencedOrder, second: SequencedOrder): number {
   if (first.eoNumber !== null && second.eoNumber !== null) return first.eoNumber - second.eoNumber;
   return getDateKey(first).localeCompare(getDateKey(second), 'en');

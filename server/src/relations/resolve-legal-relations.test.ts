@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { buildOrder } from '../../test/relations/extraction-helpers.js';
 import { resolveLegalRelations } from './resolve-legal-relations.js';
 
@@ -70,7 +70,7 @@ test.each([
 test.each([
   ['2030-06-01', 1],
   ['2030-01-01', 0],
-])('places an unnumbered acting order by its signing date %s', (signingDate, relationCount) => {
+])('sorts an unnumbered acting order by its signing date %s', (signingDate, relationCount) => {
   const unnumberedOrder = buildOrder(null, { signingDate, text: 'Executive Order 90001 is revoked.' });
 
   expect(resolveLegalRelations([buildOrder(90001), unnumberedOrder])).toHaveLength(relationCount);
@@ -93,4 +93,30 @@ test('keeps a reference whose wrong date belongs to no similar number', () => {
   ];
 
   expect(resolveLegalRelations(orders)).toMatchObject([{ fromEoNumber: 90006 }]);
+});
+
+describe('when the text of order 90003 revokes only order 90002', () => {
+  function listTargetEoNumbers(targetNotes: string, actingNotes: string) {
+    const orders = [
+      buildOrder(90001, { notes: targetNotes }),
+      buildOrder(90003, { notes: actingNotes, text: 'Executive Order 90002 is revoked.' }),
+    ];
+    return resolveLegalRelations(orders).map(({ toEoNumber }) => toEoNumber);
+  }
+
+  test.each([
+    ['target', 'Superseded by: EO 90003', ''],
+    ['acting order', '', 'Revokes: EO 90001'],
+  ])('ignores another whole repeal that only the %s notes', (_, targetNotes, actingNotes) => {
+    expect(listTargetEoNumbers(targetNotes, actingNotes)).toEqual([90002]);
+  });
+
+  test.each([
+    ['a repeal that both orders note', 'Superseded by: EO 90003', 'Revokes: EO 90001', 90001],
+    ['a noted partial repeal', '', 'Revokes in part: EO 90001', 90001],
+    ['a noted amendment', '', 'Amends: EO 90001', 90001],
+    ['a noted repeal of an order that is not stored', '', 'Revokes: EO 9001', 9001],
+  ])('keeps %s', (_, targetNotes, actingNotes, expected) => {
+    expect(listTargetEoNumbers(targetNotes, actingNotes)).toContain(expected);
+  });
 });

@@ -1,4 +1,5 @@
 import { isRepeal } from './legal-status.js';
+import { excludeUnconfirmedRepeals } from './notes/exclude-unconfirmed-repeals.js';
 import { isMistypedReference } from './notes/is-mistyped-reference.js';
 import { parseDispositionNotes } from './notes/parse-disposition-notes.js';
 import { compareOrders, type SequencedOrder } from './order-sequence.js';
@@ -42,7 +43,9 @@ export function resolveLegalRelations(orders: OrderWithEvidence[]): RelationEnti
     isPartial: isPartialByAction.get(getActionKey(relation)) ?? false,
   }));
 
-  return [...new Map([...scopedNotes, ...textRelations].map((relation) => [relation.id, relation])).values()];
+  const relations = [...excludeUnconfirmedRepeals(scopedNotes, textRelations), ...textRelations];
+  // A later entry replaces an earlier one, so the text is the source of a relation that both state.
+  return [...new Map(relations.map((relation) => [relation.id, relation])).values()];
 }
 
 function getActionKey(relation: RelationEntity): string {
