@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { OrderChangesService } from '../orders/order-changes.service.js';
 import { OrderEntity } from '../orders/order.entity.js';
+import { DatasetChangeDetector } from './dataset-change-detector.js';
 import { deriveLegalStatuses } from './legal-status.js';
 import { SEQUENCE_COLUMNS } from './order-sequence.js';
 import { getPairKey } from './relation-keys.js';
@@ -22,16 +23,24 @@ const UPDATE_STATUSES = `
 
 @Injectable()
 export class LegalRelationsService {
+  private readonly changeDetector: DatasetChangeDetector;
+
   constructor(
     private readonly dataSource: DataSource,
     private readonly orderChanges: OrderChangesService,
-  ) {}
+  ) {
+    this.changeDetector = new DatasetChangeDetector(dataSource);
+  }
 
   /**
    * Recomputes all legal relations and statuses from the stored notes and texts, so the result does not
    * depend on import order. Writes only differences and returns the number of changed orders.
    */
-  async updateLegalRelations(): Promise<number> {
+  updateLegalRelations(): Promise<number> {
+    return this.changeDetector.runIfChanged(() => this.recomputeRelations());
+  }
+
+  private async recomputeRelations(): Promise<number> {
     await this.extractPendingTexts();
 
     const changedDocumentNumbers = await this.orderChanges.commitChanges(async (manager) => {

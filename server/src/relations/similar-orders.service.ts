@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { OrderChangesService } from '../orders/order-changes.service.js';
 import { OrderEntity } from '../orders/order.entity.js';
+import { DatasetChangeDetector } from './dataset-change-detector.js';
 import { SEQUENCE_COLUMNS } from './order-sequence.js';
 import { RelationEntity } from './relation.entity.js';
 import { replaceRelations } from './replace-relations.js';
@@ -14,11 +15,15 @@ const TRY_LOCK = `SELECT 1 WHERE pg_try_advisory_xact_lock('embeddings'::regclas
 
 @Injectable()
 export class SimilarOrdersService {
+  private readonly changeDetector: DatasetChangeDetector;
+
   constructor(
     private readonly dataSource: DataSource,
     private readonly embeddings: EmbeddingsService,
     private readonly orderChanges: OrderChangesService,
-  ) {}
+  ) {
+    this.changeDetector = new DatasetChangeDetector(dataSource);
+  }
 
   /**
    * Embeds new texts, updates the `similar` relations and returns the number of changed orders.
@@ -30,12 +35,15 @@ export class SimilarOrdersService {
     return this.dataSource.transaction(async (lockManager) => {
       const acquiredLocks = await lockManager.query<unknown[]>(TRY_LOCK);
       if (acquiredLocks.length === 0) return 0;
-
-      await this.embeddings.embedPendingTexts(signal);
-      const neighborLists = await this.embeddings.updateNeighborLists(signal);
-      const changedDocumentNumbers = await this.writeSimilarRelations(neighborLists);
-      return changedDocumentNumbers.length;
+      return this.changeDetector.runIfChanged(() => this.recomputeRelations(signal));
     });
+  }
+
+  private async recomputeRelations(signal?: AbortSignal): Promise<number> {
+    await this.embeddings.embedPendingTexts(signal);
+    const neighborLists = await this.embeddings.updateNeighborLists(signal);
+    const changedDocumentNumbers = await this.writeSimilarRelations(neighborLists);
+    return changedDocumentNumbers.length;
   }
 
   private writeSimilarRelations(neighborLists: NeighborLists): Promise<string[]> {

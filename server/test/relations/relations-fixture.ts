@@ -14,10 +14,12 @@ export async function createRelationsFixture() {
   const { dataSource } = await createTestDatabase();
   const { manager } = dataSource;
   const orderChanges = new OrderChangesService(dataSource);
+  const legalRelations = new LegalRelationsService(dataSource, orderChanges);
 
   return {
+    dataSource,
     manager,
-    updateLegalRelations: () => new LegalRelationsService(dataSource, orderChanges).updateLegalRelations(),
+    updateLegalRelations: () => legalRelations.updateLegalRelations(),
     updateSimilarOrders: (model = new FakeEmbeddingModel()) =>
       new SimilarOrdersService(
         dataSource,
@@ -26,8 +28,10 @@ export async function createRelationsFixture() {
       ).updateSimilarOrders(),
     /** Inserts an order, or replaces its text and notes. */
     storeOrder: async (eoNumber: number, text: string, dispositionNotes: string | null = null) => {
-      await manager.delete(OrderTextEntity, { documentNumber: `2030-${eoNumber}` });
+      const documentNumber = `2030-${eoNumber}`;
+      await manager.delete(OrderTextEntity, { documentNumber });
       await insertOrder(dataSource, { eoNumber, title: 'Order', paragraphTexts: [text], dispositionNotes });
+      await orderChanges.commitChanges(() => Promise.resolve([documentNumber]));
     },
     findOrder: (eoNumber: number) => manager.findOneByOrFail(OrderEntity, { eoNumber }),
     listStoredRelations: async () => {
