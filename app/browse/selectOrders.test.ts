@@ -1,4 +1,4 @@
-import { buildOrder, buildOrders, setAgeInDays } from '../../test/support/orders';
+import { buildOrder, buildOrders, backdateByDays } from '../../test/support/orders';
 import { parseQuery } from './search/parseQuery';
 import { selectOrders } from './selectOrders';
 
@@ -15,6 +15,8 @@ test.each([
   'eo90257',
   'EO-90257',
   '#90257',
+  'No. 90257',
+  'EO 90257 amending',
   '90,257',
   'Executive Order 90257',
   'executive order no. 90257',
@@ -48,6 +50,15 @@ test.each([
   ["nation's", 'Our Nation’s Parks'],
   ['nation’s', "Our Nation's Parks"],
   ['sign in', 'One Sign-In for All'],
+  ['what are the executive orders on tariffs', 'Adjusting Tariffs'],
+  ['sample tariffs', 'Adjusting Tariffs'],
+  ['tariffs,adjusting', 'Adjusting Tariffs'],
+  ['h1b', 'Fees for H-1B Visas'],
+  ['401k', 'Rules for 401(k) Plans'],
+  ['healthcare', 'Rural Health Care'],
+  ['non-profits', 'Grants for a Nonprofit'],
+  ['TARIF', 'Adjusting Tariffs'],
+  ['sec', 'Securing Harbors'],
   ['100000', 'A Fee of $100,000'],
   ['AI', 'Testing AI Tools'],
   ['AI', 'Testing Artificial Intelligence'],
@@ -69,6 +80,10 @@ test.each([
   ['tariffs rope', 'Adjusting Tariffs'],
   ['ICE', 'Notice on Service in Iceland'],
   ['AI', 'Aid for Airports'],
+  ['ai', 'Aid for Airports'],
+  ['AIDS', 'Aid for Airports'],
+  ['R&D', 'Repairing Docks'],
+  ['Schedule F', 'A Schedule for Ferries'],
   ['.*', 'Adjusting Tariffs'],
   ['(', 'Adjusting Tariffs'],
   ['\\', 'Adjusting Tariffs'],
@@ -115,7 +130,7 @@ test('sorting by impact keeps ties in their order and puts unrated orders last',
 });
 
 test('sorting by number puts unnumbered orders last', () => {
-  const orders = buildOrders({ eoNumber: null }, setAgeInDays(1), setAgeInDays(2));
+  const orders = buildOrders({ eoNumber: null }, backdateByDays(1), backdateByDays(2));
 
   expect(listNumbers(orders, '', {}, 'number')).toEqual([90003, 90002, null]);
 });

@@ -1,18 +1,18 @@
 import { buildOrders, TODAY } from '../../test/support/orders';
 import { selectUpcomingDates } from './upcomingDates';
 
-const setDeadlines = (...dates) => ({ keyDates: dates.map((date) => ({ date, kind: 'deadline' })) });
+const buildDeadlines = (...dates) => ({ keyDates: dates.map((date) => ({ date, kind: 'deadline' })) });
 const listDates = (...optionsList) =>
   selectUpcomingDates(buildOrders(...optionsList), TODAY).map(({ date }) => date);
 
 test('the soonest date comes first, and today counts', () => {
-  expect(listDates(setDeadlines('2030-05-01'), setDeadlines(TODAY))).toEqual([TODAY, '2030-05-01']);
+  expect(listDates(buildDeadlines('2030-05-01'), buildDeadlines(TODAY))).toEqual([TODAY, '2030-05-01']);
 });
 
 test('an order contributes only its next date', () => {
-  expect(listDates(setDeadlines('2030-01-01', '2030-04-01', '2030-04-02'))).toEqual(['2030-04-01']);
+  expect(listDates(buildDeadlines('2030-01-01', '2030-04-01', '2030-04-02'))).toEqual(['2030-04-01']);
 });
 
 test.each(['revoked', 'superseded'])('a %s order contributes no date', (legalStatus) => {
-  expect(listDates({ legalStatus, ...setDeadlines('2030-04-01') })).toEqual([]);
+  expect(listDates({ legalStatus, ...buildDeadlines('2030-04-01') })).toEqual([]);
 });

@@ -17,11 +17,11 @@ export function repeatOptions(count: number, options: OrderOptions = {}): OrderO
   return Array(count).fill(options);
 }
 
-export function setAgeInDays(dayCount: number) {
+export function backdateByDays(dayCount: number) {
   return { publicationDate: addDays(TODAY, -dayCount) };
 }
 
-export function setAgeInHours(hourCount: number) {
+export function backdateByHours(hourCount: number) {
   const instant = NOW - hourCount * HOUR_MS;
   return { publicationDate: toCalendarDate(instant), publishedAt: new Date(instant).toISOString() };
 }

@@ -3,6 +3,7 @@ export const ABBREVIATIONS = new Map(
   Object.entries({
     aca: ['affordable care act'],
     ai: ['artificial intelligence'],
+    aids: ['acquired immun'],
     atf: ['alcohol tobacco firearms'],
     cbp: ['customs and border protection'],
     cdc: ['centers for disease control'],

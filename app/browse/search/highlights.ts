@@ -5,13 +5,18 @@ import { listWords, normalizeText } from './normalizeText';
 import type { SearchQuery } from './parseQuery';
 import { containsAnyNeedle } from './searchOrders';
 
+/** Does not match after an abbreviation in capitals, such as "U.S.". */
+const SENTENCE_BOUNDARY = / (?<=[^A-Z]\.”? )/;
+
 /** When neither the title nor the first sentence has a match, the excerpt is the first sentence that has. */
 export function getCardHighlights({ title, summary }: Order, query: SearchQuery): CardHighlights {
   const titleRanges = findMatchRanges(title, query);
   const excerptRanges = findMatchRanges(summary.firstSentence ?? '', query);
 
   if (summary.status === 'ready' && titleRanges.length === 0 && excerptRanges.length === 0) {
-    for (const sentence of summary.plainSummary.slice(summary.firstSentence.length).split('. ')) {
+    for (const sentence of summary.plainSummary
+      .slice(summary.firstSentence.length)
+      .split(SENTENCE_BOUNDARY)) {
       const excerpt = `… ${sentence.trim()}`;
       const ranges = findMatchRanges(excerpt, query);
       if (ranges.length > 0) return { titleRanges, excerpt, excerptRanges: ranges };

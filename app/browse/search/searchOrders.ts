@@ -7,10 +7,9 @@ export function searchOrders(
   orders: Order[],
   query: SearchQuery,
 ): { namedOrders: Order[]; textMatches: Order[] } {
-  const { identifier } = query;
-  const namedOrders = identifier
-    ? orders.filter((order) => getSearchText(order).identifiers.includes(identifier))
-    : [];
+  const isNamed = (order: Order) =>
+    getSearchText(order).identifiers.some((id) => query.identifiers.includes(id));
+  const namedOrders = query.identifiers.length > 0 ? orders.filter(isNamed) : [];
   const textMatches = findTextMatches(orders, query);
 
   return {

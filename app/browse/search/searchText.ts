@@ -2,7 +2,7 @@ import type { Order } from '@/api/types';
 import { normalizeText } from './normalizeText';
 
 interface SearchText {
-  /** The normalized number, title and summary, followed by a space. */
+  /** The normalized number, title, president and summary, followed by a space. */
   words: string;
   /** The normalized order number, citation and document number. */
   identifiers: string[];
@@ -16,7 +16,7 @@ export function getSearchText(order: Order): SearchText {
   if (!searchText) {
     const eoNumber = String(order.eoNumber ?? '');
     searchText = {
-      words: `${normalizeText(`EO ${eoNumber} ${order.title} ${order.summary.plainSummary ?? ''}`)} `,
+      words: `${normalizeText(`EO ${eoNumber} ${order.title} ${order.president ?? ''} ${order.summary.plainSummary ?? ''}`)} `,
       identifiers: [eoNumber, normalizeText(order.citation ?? ''), normalizeText(order.documentNumber)],
     };
     searchTexts.set(order, searchText);
