@@ -2,6 +2,7 @@ import { Tinos_400Regular } from '@expo-google-fonts/tinos/400Regular';
 import { Tinos_700Bold } from '@expo-google-fonts/tinos/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
+import { NavigationBar } from 'expo-navigation-bar';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
@@ -59,6 +60,7 @@ function ThemedApp() {
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.screen }}>
         <SafeAreaProvider>
           <StatusBar style={isDark ? 'light' : 'dark'} />
+          <NavigationBar style={isDark ? 'light' : 'dark'} />
           <SearchPrecomputation />
           <ErrorBoundary
             fallbackRender={({ resetErrorBoundary }) => (

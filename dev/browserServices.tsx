@@ -1,15 +1,24 @@
+import * as indexedDb from 'idb-keyval';
 import { nativeDevice } from '@/services/nativeDevice';
 import type { DatePickerProps, Services } from '@/services/services';
 import { useTheme } from '@/theme/ThemeContext';
 
 /** Stand-ins for what the browser preview lacks. */
-export function createBrowserServices(fontScale: number): Pick<Services, 'device' | 'DatePicker'> {
+export function createBrowserServices(
+  fontScale: number,
+): Pick<Services, 'cacheStorage' | 'device' | 'DatePicker'> {
   // SVG text takes the system font on a phone, and the page's font in a browser.
   document.body.style.fontFamily = '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
   // Takes effect in the browser's phone emulation.
   document.body.style.setProperty('text-size-adjust', `${fontScale * 100}%`);
 
   return {
+    cacheStorage: {
+      getItem: async (key) => (await indexedDb.get<string>(key)) ?? null,
+      setItem: indexedDb.set,
+      removeItem: indexedDb.del,
+      getAllKeys: indexedDb.keys<string>,
+    },
     device: {
       ...nativeDevice,
       getFontScale: () => fontScale,

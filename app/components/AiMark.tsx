@@ -5,7 +5,7 @@ import { Icon } from './Icon';
 export function AiMark() {
   return (
     <AppText variant="metadata" color="mutedText" style={INLINE_STYLE}>
-      <Icon name="sparkles" size={12} />
+      <Icon name="sparkles" size={12} isInline />
       {'\u00A0AI\u00A0\u00A0'}
     </AppText>
   );

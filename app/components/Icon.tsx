@@ -9,12 +9,14 @@ interface Props {
   name: IconName;
   size?: number;
   color?: ColorName;
+  /** For an icon inside text: it grows with the user's text size. */
+  isInline?: boolean;
 }
 
 /** Decorative: the text or control around an icon carries its meaning for screen readers. */
-export function Icon({ name, size = 18, color = 'mutedText' }: Props) {
+export function Icon({ name, size = 18, color = 'mutedText', isInline = false }: Props) {
   const { colors } = useTheme();
-  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+  return <Ionicons name={name} size={size} color={colors[color]} allowFontScaling={isInline} aria-hidden />;
 }
 
 /** The server can add a topic whose glyph this build lacks. */

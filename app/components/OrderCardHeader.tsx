@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 import type { Order } from '@/api/types';
-import { formatCardDate, STATUS_LABELS } from '@/utils/orderLabels';
+import { formatCardDate } from '@/utils/orderLabels';
 import { AppText } from './AppText';
 import { NumberBadge } from './NumberBadge';
 import { Row } from './Row';
-import { Tag } from './Tag';
+import { StatusTag } from './StatusTag';
 
 export function OrderCardHeader({ order }: { order: Order }) {
   return (
@@ -13,7 +13,7 @@ export function OrderCardHeader({ order }: { order: Order }) {
       <AppText variant="metadata" color="mutedText" style={styles.date}>
         {formatCardDate(order)}
       </AppText>
-      {order.legalStatus !== 'none_recorded' && <Tag label={STATUS_LABELS[order.legalStatus]} />}
+      <StatusTag status={order.legalStatus} />
     </Row>
   );
 }

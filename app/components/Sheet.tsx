@@ -75,6 +75,7 @@ export function Sheet({ title, onClose, children, footer }: Props) {
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
+      style={{ marginLeft: insets.left, marginRight: insets.right }}
       topInset={insets.top + TOP_MARGIN}
       enableDynamicSizing={!footer}
       maxDynamicContentSize={height - insets.top - TOP_MARGIN}
@@ -85,17 +86,19 @@ export function Sheet({ title, onClose, children, footer }: Props) {
       onDismiss={handleDismiss}
     >
       {footer ? (
-        <>
+        <View style={styles.fullHeight} onAccessibilityEscape={onClose}>
           {header}
           <BottomSheetScrollView>
             <View style={[styles.content, styles.contentAboveFooter]}>{children}</View>
           </BottomSheetScrollView>
           <View style={[styles.footer, bottomPadding]}>{footer}</View>
-        </>
+        </View>
       ) : (
         <BottomSheetScrollView>
-          {header}
-          <View style={[styles.content, bottomPadding]}>{children}</View>
+          <View onAccessibilityEscape={onClose}>
+            {header}
+            <View style={[styles.content, bottomPadding]}>{children}</View>
+          </View>
         </BottomSheetScrollView>
       )}
     </BottomSheetModal>
@@ -140,6 +143,7 @@ const createStyles = ({ colors }: Theme) =>
       borderRadius: 3,
       backgroundColor: colors.track,
     },
+    fullHeight: { flex: 1 },
     header: { ...COLUMN_STYLE, paddingRight: 4, paddingVertical: 2 },
     content: { ...COLUMN_STYLE, gap: 12 },
     contentAboveFooter: { paddingBottom: 20 },

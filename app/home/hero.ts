@@ -3,6 +3,8 @@ import {
   addDays,
   type DateRange,
   getWeekToDate,
+  getWholeYear,
+  getYear,
   getYearToDate,
   HOUR_MS,
   subtractOneYear,
@@ -10,6 +12,7 @@ import {
 } from '@/utils/dates';
 import { filterOrders } from '@/utils/orderFilters';
 import { sortOrders } from '@/utils/orderSorting';
+import { sumNumbers } from '@/utils/sumNumbers';
 import { countByTopic, type TopicCount } from './topicCounts';
 
 const BREAKING_WINDOW_MS = 72 * HOUR_MS;
@@ -35,6 +38,7 @@ export interface ThisWeekHero {
 }
 
 export interface YearPeriod {
+  year: number;
   range: DateRange;
   count: number;
   topicCounts: TopicCount[];
@@ -45,7 +49,9 @@ export interface PerspectiveHero {
   current: YearPeriod;
   /** The same part of the year before. */
   previous: YearPeriod;
-  /** This year's busiest topics, filled up with last year's. */
+  /** `current` and `previous`; or all of last year, in the first days when neither has a topic. */
+  topicPeriods: YearPeriod[];
+  /** The busiest topics of the first of `topicPeriods`, filled up from the second. */
   topics: Topic[];
 }
 
@@ -84,7 +90,7 @@ function computeThisWeek(orders: Order[], today: string): ThisWeekHero | undefin
     mode: 'thisWeek',
     week: { from: publishedRange.from, to: addDays(publishedRange.from, 6) },
     count: weekOrders.length,
-    averageImpact: scores.length > 0 ? scores.reduce((sum, score) => sum + score, 0) / scores.length : null,
+    averageImpact: scores.length > 0 ? sumNumbers(scores) / scores.length : null,
     topOrders: sortOrders(weekOrders, 'impact').slice(0, LISTED_ITEM_COUNT),
   };
 }
@@ -92,11 +98,26 @@ function computeThisWeek(orders: Order[], today: string): ThisWeekHero | undefin
 function computePerspective(orders: Order[], topics: Topic[], today: string): PerspectiveHero {
   function computePeriod(range: DateRange): YearPeriod {
     const periodOrders = filterOrders(orders, { publishedRange: range });
-    return { range, count: periodOrders.length, topicCounts: countByTopic(periodOrders, topics) };
+    return {
+      year: getYear(range.to),
+      range,
+      count: periodOrders.length,
+      topicCounts: countByTopic(periodOrders, topics),
+    };
   }
 
   const current = computePeriod(getYearToDate(today));
   const previous = computePeriod(getYearToDate(subtractOneYear(today)));
-  const rankedTopics = new Set([...current.topicCounts, ...previous.topicCounts].map(({ topic }) => topic));
-  return { mode: 'perspective', current, previous, topics: [...rankedTopics].slice(0, LISTED_ITEM_COUNT) };
+  const hasTopics = current.topicCounts.length + previous.topicCounts.length > 0;
+  const topicPeriods = hasTopics ? [current, previous] : [computePeriod(getWholeYear(previous.year))];
+  const rankedTopics = new Set(
+    topicPeriods.flatMap((period) => period.topicCounts).map(({ topic }) => topic),
+  );
+  return {
+    mode: 'perspective',
+    current,
+    previous,
+    topicPeriods,
+    topics: [...rankedTopics].slice(0, LISTED_ITEM_COUNT),
+  };
 }

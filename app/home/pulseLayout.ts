@@ -59,7 +59,7 @@ export function layOutPulse({ priorWeeks, currentWeeks }: Pulse, width: number) 
 /** Month labels at least `minSpacing` apart. With two years on the chart, each January shows its year. */
 export function listAxisLabels({ points, width }: PulseLayout, minSpacing: number) {
   const hasTwoYears = points.some((point) => point.isPriorYear);
-  const getMonth = (point: PulsePoint | undefined) => point?.week.range.to.slice(0, 7);
+  const getMonth = (point: PulsePoint | undefined) => point?.week.range.from.slice(0, 7);
   const monthStarts = points.filter((point, index) => getMonth(point) !== getMonth(points[index - 1]));
   const monthWidth = width / (monthStarts.length + (hasTwoYears ? 3 : 0));
   const interval = [1, 2, 3, 6].find((monthCount) => monthCount * monthWidth >= minSpacing) ?? 12;
@@ -67,8 +67,8 @@ export function listAxisLabels({ points, width }: PulseLayout, minSpacing: numbe
   return monthStarts
     .filter((_, index) => index % interval === 0)
     .map(({ x, week, isPriorYear }) => {
-      const month = formatMonth(week.range.to);
-      const text = hasTwoYears && month === 'Jan' ? String(getYear(week.range.to)) : month;
+      const month = formatMonth(week.range.from);
+      const text = hasTwoYears && month === 'Jan' ? String(getYear(week.range.from)) : month;
       return { x, text, isEmphasized: hasTwoYears && !isPriorYear };
     });
 }

@@ -1,5 +1,5 @@
 import type { Order } from '@/api/types';
-import { addDays, type DateRange, getWeekToDate, getYear, getYearToDate } from '@/utils/dates';
+import { addDays, type DateRange, getWeekToDate, getWholeYear, getYear, getYearToDate } from '@/utils/dates';
 import { filterOrders } from '@/utils/orderFilters';
 
 export interface WeekStat {
@@ -22,7 +22,7 @@ export function computePulse(orders: Order[], today: string): Pulse {
   const isJanuary = today.slice(5, 7) === '01';
   return {
     currentWeeks: computeWeekStats(orders, getYearToDate(today)),
-    priorWeeks: isJanuary ? computeWeekStats(orders, getYearToDate(`${getYear(today) - 1}-12-31`)) : [],
+    priorWeeks: isJanuary ? computeWeekStats(orders, getWholeYear(getYear(today) - 1)) : [],
   };
 }
 
@@ -33,13 +33,13 @@ export function getTotal(weeks: WeekStat[]): number {
 /** `orders` must be newest first. */
 function computeWeekStats(orders: Order[], year: DateRange): WeekStat[] {
   const oldestFirst = filterOrders(orders, { publishedRange: year }).reverse();
-  let runningTotal = 0;
+  let endIndex = 0;
 
   return listWeeks(year).map((range) => {
-    const startIndex = runningTotal;
-    while (isPublishedBy(oldestFirst[runningTotal], range.to)) runningTotal += 1;
-    const scores = oldestFirst.slice(startIndex, runningTotal).map((order) => order.summary.impactScore ?? 0);
-    return { range, count: scores.length, maxImpact: Math.max(0, ...scores), runningTotal };
+    const startIndex = endIndex;
+    while (isPublishedBy(oldestFirst[endIndex], range.to)) endIndex += 1;
+    const scores = oldestFirst.slice(startIndex, endIndex).map((order) => order.summary.impactScore ?? 0);
+    return { range, count: scores.length, maxImpact: Math.max(0, ...scores), runningTotal: endIndex };
   });
 }
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Platform, RefreshControl } from 'react-native';
+import { RefreshControl } from 'react-native';
 import { useAppStore } from '@/store/AppContext';
 import { useTheme } from '@/theme/ThemeContext';
 
@@ -16,15 +16,13 @@ export function useRefreshControl() {
     setIsRefreshing(false);
   }
 
-  // iOS ignores `enabled`. Android keeps the control, because removing it remounts the scroll view.
-  if (!isOnline && Platform.OS === 'ios') return undefined;
-
+  // Removing the control would remount the list. iOS ignores `enabled`, so there the spinner is hidden.
   return (
     <RefreshControl
       enabled={isOnline}
       refreshing={isRefreshing}
-      onRefresh={refreshOrders}
-      tintColor={colors.mutedText}
+      onRefresh={isOnline ? refreshOrders : undefined}
+      tintColor={isOnline ? colors.mutedText : 'transparent'}
       colors={[colors.brand]}
       progressBackgroundColor={colors.surface}
     />

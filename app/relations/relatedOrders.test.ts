@@ -1,10 +1,10 @@
-import { buildOrders, relateOrders, setAgeInDays } from '../../test/support/orders';
+import { buildOrders, relateOrders, backdateByDays } from '../../test/support/orders';
 import { groupByRelationTag, listRelatedOrders } from './relatedOrders';
 
 let earlier, current, later;
 
 beforeEach(() => {
-  [earlier, current, later] = buildOrders(setAgeInDays(200), setAgeInDays(100), setAgeInDays(0));
+  [earlier, current, later] = buildOrders(backdateByDays(200), backdateByDays(100), backdateByDays(0));
 });
 
 const listRelated = () =>

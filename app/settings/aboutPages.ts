@@ -24,7 +24,7 @@ export const ABOUT_PAGES: Record<AboutPageId, AboutPage> = {
       },
       {
         title: 'Checking',
-        text: 'Every sentence must point to the part of the order it is based on. Software then checks that those parts exist, that numbers and dates match, and that no word from a list of loaded terms is used. A summary that fails is not shown. No person reviews summaries before they appear, so tap any sentence to compare it with the order’s own words.',
+        text: 'Every sentence must point to the part of the order it is based on. Software then checks that those parts exist, that numbers and dates match, and that no word from a list of loaded terms is used outside names and quotations. A summary that fails is not shown. No person reviews summaries before they appear, so tap any sentence to compare it with the order’s own words.',
       },
       {
         title: 'Dates and status',

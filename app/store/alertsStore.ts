@@ -2,6 +2,7 @@ import { createStore } from 'zustand';
 import { type PushService, PushTokenError } from '@/services/pushService';
 import type { EnvironmentStore } from './environmentStore';
 import { type PreferencesStore, selectFollowedTopicIds } from './preferencesStore';
+import type { ToastStore } from './toastStore';
 
 export type AlertsProblem = 'permission_denied' | 'no_token' | 'registration_failed' | 'update_failed';
 
@@ -25,9 +26,10 @@ interface AlertsState {
 interface Dependencies {
   environment: EnvironmentStore;
   preferences: PreferencesStore;
+  toast: ToastStore;
 }
 
-export function createAlertsStore(push: PushService, { environment, preferences }: Dependencies) {
+export function createAlertsStore(push: PushService, { environment, preferences, toast }: Dependencies) {
   const { updatePreferences } = preferences.getState();
   // Requests run one at a time, so the server always ends with the latest state.
   let requestQueue = Promise.resolve();
@@ -70,10 +72,16 @@ export function createAlertsStore(push: PushService, { environment, preferences 
 
     function reportFailure(error: unknown) {
       const { breakingAlerts, registration } = preferences.getState();
+      if (get().isEnabling)
+        return revertToggle(error instanceof PushTokenError ? 'no_token' : 'registration_failed');
+
       set({ hasUnsentChange: true });
-      if (registration === 'confirmed') set({ problem: get().problem ?? 'update_failed' });
-      else if (breakingAlerts)
-        revertToggle(error instanceof PushTokenError ? 'no_token' : 'registration_failed');
+      if (breakingAlerts || registration === 'confirmed') set({ problem: get().problem ?? 'update_failed' });
+      if (breakingAlerts && registration !== 'confirmed') {
+        toast
+          .getState()
+          .showToast({ message: 'Breaking alerts haven’t started yet.', onRetry: get().sendChange });
+      }
     }
 
     return {
@@ -94,6 +102,8 @@ export function createAlertsStore(push: PushService, { environment, preferences 
           set({ problem: 'permission_denied' });
         }
         set({ isEnabling: false });
+        // A registration whose answer was lost may still have been stored.
+        await get().reconcileRegistration();
       },
 
       disableAlerts() {

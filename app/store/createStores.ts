@@ -6,7 +6,8 @@ import { createFiltersStore } from './filtersStore';
 import { createOrderDetailsStore } from './orderDetailsStore';
 import { createOrdersStore } from './ordersStore';
 import { createPreferencesStore, PREFERENCES_FORMAT } from './preferencesStore';
-import { createSavedOrdersStore, SAVED_ORDERS_FORMAT } from './savedOrdersStore';
+import { SAVED_ORDERS_FORMAT } from './savedOrdersFormat';
+import { createSavedOrdersStore } from './savedOrdersStore';
 import { createSyncStore } from './syncStore';
 import { createToastStore } from './toastStore';
 import { persistUserData } from './userDataPersistence';
@@ -19,6 +20,7 @@ export function createStores(services: Services) {
   const toast = createToastStore();
   const preferences = createPreferencesStore(device);
   const savedOrders = createSavedOrdersStore(device);
+  const savedOrdersPersistence = persistUserData(savedOrders, SAVED_ORDERS_FORMAT, services);
   const orders = createOrdersStore(services);
   const orderDetails = createOrderDetailsStore(services, { environment, orders, toast });
   const pushService = createPushService(pushDevice, api, () => preferences.getState().installId);
@@ -31,10 +33,18 @@ export function createStores(services: Services) {
     orders,
     orderDetails,
     filters: createFiltersStore(),
-    sync: createSyncStore({ environment, orders, orderDetails, preferences, savedOrders, toast }),
-    alerts: createAlertsStore(pushService, { environment, preferences }),
+    sync: createSyncStore({
+      environment,
+      orders,
+      orderDetails,
+      preferences,
+      savedOrders,
+      savedOrdersPersistence,
+      toast,
+    }),
+    alerts: createAlertsStore(pushService, { environment, preferences, toast }),
     preferencesPersistence: persistUserData(preferences, PREFERENCES_FORMAT, services),
-    savedOrdersPersistence: persistUserData(savedOrders, SAVED_ORDERS_FORMAT, services),
+    savedOrdersPersistence,
   };
 }
 

@@ -64,10 +64,17 @@ export function createOrderDetailsStore(
 
     async function updateCopy(documentNumber: string) {
       const copy = await readCopy(documentNumber);
-      const listUpdatedAt = getListOrder(documentNumber)?.updatedAt ?? '';
-      if (isOrderDetail(copy) && copy.updatedAt >= listUpdatedAt) return;
+      const isCurrent = (order: Order) =>
+        order.updatedAt === (getListOrder(documentNumber) ?? order).updatedAt;
+      if (isOrderDetail(copy) && isCurrent(copy)) return;
       if (!environment.getState().isOnline) throw new Error(`Cannot request order ${documentNumber} offline`);
-      await writeCopy(await api.fetchOrderDetail(documentNumber));
+
+      const detail = await api.fetchOrderDetail(documentNumber);
+      await writeCopy(detail);
+      // A shared cache can answer with a version that the list has already replaced.
+      if (detail.updatedAt < (getListOrder(documentNumber)?.updatedAt ?? '')) {
+        throw new Error(`Order ${documentNumber} has the outdated updatedAt ${detail.updatedAt}`);
+      }
     }
 
     function startLoad(documentNumber: string): Promise<void> {

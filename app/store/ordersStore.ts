@@ -50,7 +50,7 @@ export function createOrdersStore({ api, cacheStorage }: Services) {
   let completeArchive: Archive | null = null;
   let cachedArchive: Archive | null = null;
 
-  return createStore<OrdersState>((set) => ({
+  return createStore<OrdersState>((set, get) => ({
     ...EMPTY_DATA,
 
     async readCache() {
@@ -60,7 +60,10 @@ export function createOrdersStore({ api, cacheStorage }: Services) {
     },
 
     async downloadChanges() {
-      const archive = await downloadArchive(api, completeArchive, (partial) => set(toOrdersData(partial)));
+      const archive = await downloadArchive(api, completeArchive, (partial) => {
+        // A retry starts again at the first page.
+        if (partial.orders.length > get().orders.length) set(toOrdersData(partial));
+      });
       if (archive === completeArchive) return;
       completeArchive = archive;
       set(toOrdersData(archive));

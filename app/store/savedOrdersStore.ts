@@ -1,32 +1,12 @@
-import * as v from 'valibot';
 import { createStore } from 'zustand';
 import type { Order } from '@/api/types';
 import type { Device } from '@/services/services';
 import { normalizeNote } from '@/utils/note';
 import { getChangeId, listChanges } from '@/utils/orderChanges';
-import type { UserDataFormat } from './userDataPersistence';
+import type { SavedOrder } from './savedOrdersFormat';
 
-const savedOrderSchema = v.object({
-  id: v.string(),
-  documentNumber: v.string(),
-  note: v.string(),
-  savedAt: v.string(),
-  // The number and title identify the note even when every cached copy of the order is gone.
-  eoNumber: v.nullable(v.number()),
-  title: v.string(),
-  /** The changes that the order already had when it was saved. */
-  initialChangeIds: v.array(v.string()),
-  /** The changes that the user has seen, including the initial ones. */
-  seenChangeIds: v.array(v.string()),
-});
-
-export type SavedOrder = v.InferOutput<typeof savedOrderSchema>;
-
-export const SAVED_ORDERS_FORMAT: UserDataFormat<{ savedOrders: SavedOrder[] }> = {
-  key: 'saved-orders',
-  version: 1,
-  schema: v.object({ savedOrders: v.array(savedOrderSchema) }),
-};
+/** Keeps a huge paste from making the stored list too large to read back. */
+const MAX_DRAFT_LENGTH = 10_000;
 
 interface SavedOrdersState {
   /** Most recently saved or changed first. */
@@ -34,6 +14,7 @@ interface SavedOrdersState {
   saveOrder(order: Order): void;
   deleteSavedOrder(documentNumber: string): void;
   setNote(documentNumber: string, text: string): void;
+  setDraft(documentNumber: string, draft: string | undefined): void;
   /** Also moves the order to the top, so that its change is on screen. */
   markChangesSeen(order: Order): void;
 }
@@ -42,6 +23,18 @@ export type SavedOrdersStore = ReturnType<typeof createSavedOrdersStore>;
 
 export function findSavedOrder({ savedOrders }: SavedOrdersState, documentNumber: string) {
   return savedOrders.find((savedOrder) => savedOrder.documentNumber === documentNumber);
+}
+
+function updateSavedOrder(
+  { savedOrders }: SavedOrdersState,
+  documentNumber: string,
+  changes: Partial<SavedOrder>,
+) {
+  return {
+    savedOrders: savedOrders.map((savedOrder) =>
+      savedOrder.documentNumber === documentNumber ? { ...savedOrder, ...changes } : savedOrder,
+    ),
+  };
 }
 
 export function createSavedOrdersStore(device: Device) {
@@ -71,13 +64,11 @@ export function createSavedOrdersStore(device: Device) {
     },
 
     setNote(documentNumber, text) {
-      set({
-        savedOrders: get().savedOrders.map((savedOrder) =>
-          savedOrder.documentNumber === documentNumber
-            ? { ...savedOrder, note: normalizeNote(text) }
-            : savedOrder,
-        ),
-      });
+      set(updateSavedOrder(get(), documentNumber, { note: normalizeNote(text), draft: undefined }));
+    },
+
+    setDraft(documentNumber, draft) {
+      set(updateSavedOrder(get(), documentNumber, { draft: draft?.slice(0, MAX_DRAFT_LENGTH) }));
     },
 
     markChangesSeen(order) {

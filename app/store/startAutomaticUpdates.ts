@@ -26,6 +26,15 @@ export function startAutomaticUpdates(stores: Stores, { network, pushDevice, dev
     void reconcileRegistration();
   }
 
+  async function handleConnectionChange(isOnline: boolean) {
+    if (isOnline === stores.environment.getState().isOnline) return;
+    const wasSyncing = stores.sync.getState().status === 'syncing';
+    updateFromServer(isOnline);
+    // A sync that began on the lost connection usually fails.
+    await syncOrders();
+    if (wasSyncing && stores.sync.getState().status === 'failed') await syncOrders();
+  }
+
   function handleForeground() {
     restartClock();
     // Network events are not delivered while the app is suspended.
@@ -44,9 +53,7 @@ export function startAutomaticUpdates(stores: Stores, { network, pushDevice, dev
     if (state === 'active') handleForeground();
   });
   const unsubscribeFunctions = [
-    network.onChange((isOnline) => {
-      if (isOnline !== stores.environment.getState().isOnline) updateFromServer(isOnline);
-    }),
+    network.onChange(handleConnectionChange),
     pushDevice.onTokenChange(sendChange),
     stores.preferences.subscribe(({ followedTopics }, previous) => {
       if (followedTopics !== previous.followedTopics) void sendChange();

@@ -5,6 +5,7 @@ import type { OrdersStore } from './ordersStore';
 import type { PreferencesStore } from './preferencesStore';
 import type { SavedOrdersStore } from './savedOrdersStore';
 import type { ToastStore } from './toastStore';
+import type { PersistenceStore } from './userDataPersistence';
 
 interface SyncState {
   status: 'idle' | 'syncing' | 'failed';
@@ -20,6 +21,7 @@ interface Dependencies {
   orderDetails: OrderDetailsStore;
   preferences: PreferencesStore;
   savedOrders: SavedOrdersStore;
+  savedOrdersPersistence: PersistenceStore;
   toast: ToastStore;
 }
 
@@ -29,6 +31,7 @@ export function createSyncStore({
   orderDetails,
   preferences,
   savedOrders,
+  savedOrdersPersistence,
   toast,
 }: Dependencies) {
   const { showToast, hideToast } = toast.getState();
@@ -84,7 +87,10 @@ export function createSyncStore({
       async clearCache() {
         await pendingSync;
         try {
-          await orderDetails.getState().clearCopiesExcept(listSavedNumbers());
+          // While the saved list is unreadable, any copy may belong to a saved order.
+          if (savedOrdersPersistence.getState().status !== 'unreadable') {
+            await orderDetails.getState().clearCopiesExcept(listSavedNumbers());
+          }
           await orders.getState().clearOrders();
         } catch {
           showToast({ message: 'Couldn’t clear the cache.', onRetry: () => void get().clearCache() });

@@ -7,6 +7,8 @@ export interface UserDataFormat<Data> {
   key: string;
   version: number;
   schema: v.GenericSchema<Data>;
+  /** Combines stored data with what the user entered while it was unreadable. By default it replaces that. */
+  mergeData?(stored: Data, current: Data): Data;
 }
 
 interface PersistenceState {
@@ -17,6 +19,8 @@ interface PersistenceState {
   /** Copies unreadable data to a backup key, then resumes writing. Only the user may ask for this. */
   backUpAndResume(): Promise<void>;
 }
+
+export type PersistenceStore = StoreApi<PersistenceState>;
 
 interface DataStore<Data> {
   getState(): Data;
@@ -30,23 +34,26 @@ interface DataStore<Data> {
  */
 export function persistUserData<Data>(
   store: DataStore<NoInfer<Data>>,
-  { key, version, schema }: UserDataFormat<Data>,
+  { key, version, schema, mergeData = (stored) => stored }: UserDataFormat<Data>,
   { userStorage, device }: Services,
-): StoreApi<PersistenceState> {
+): PersistenceStore {
   const entrySchema = v.object({ version: v.literal(version), state: v.unknown() });
+  const parseEntry = (text: string) => v.parse(schema, v.parse(entrySchema, JSON.parse(text)).state);
   let writeQueue = Promise.resolve();
 
   const persistence = createStore<PersistenceState>((set, get) => ({
     status: 'loading',
 
     async loadData() {
+      const isRetry = get().status === 'unreadable';
       try {
         const text = await userStorage.getItem(key);
-        if (text !== null) store.setState(v.parse(schema, v.parse(entrySchema, JSON.parse(text)).state));
+        if (text !== null) store.setState(mergeData(parseEntry(text), store.getState()));
         set({ status: 'ready' });
       } catch {
         set({ status: 'unreadable' });
       }
+      if (isRetry) await get().saveData();
     },
 
     saveData() {

@@ -7,6 +7,7 @@ const SERIF_BOLD = 'Tinos_700Bold';
 export const TYPOGRAPHY = {
   wordmark: { fontFamily: SERIF_BOLD, fontSize: 31, lineHeight: 38 },
   officialHeadline: { fontFamily: SERIF_BOLD, fontSize: 24, lineHeight: 28 },
+  officialLongHeadline: { fontFamily: SERIF_BOLD, fontSize: 20, lineHeight: 24 },
   officialTitle: { fontFamily: SERIF_BOLD, fontSize: 18, lineHeight: 22 },
   officialRowTitle: { fontFamily: SERIF_BOLD, fontSize: 16, lineHeight: 20 },
   officialBody: { fontFamily: SERIF_REGULAR, fontSize: 18, lineHeight: 27 },
@@ -43,3 +44,10 @@ export const TYPOGRAPHY = {
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
 export const MAX_FONT_SCALE = 2;
+
+const MAX_HEADLINE_LENGTH = 110;
+
+/** The variant of an order's title where it leads a screen. */
+export function getTitleVariant(title: string): TextVariant {
+  return title.length > MAX_HEADLINE_LENGTH ? 'officialLongHeadline' : 'officialHeadline';
+}

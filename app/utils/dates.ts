@@ -53,6 +53,10 @@ export function getYearToDate(date: string): DateRange {
   return { from: `${getYear(date)}-01-01`, to: date };
 }
 
+export function getWholeYear(year: number): DateRange {
+  return getYearToDate(`${year}-12-31`);
+}
+
 /** February 29 maps to February 28. */
 export function subtractOneYear(date: string): string {
   return toCalendarDate(dayjs(date).subtract(1, 'year').toDate());

@@ -39,6 +39,8 @@ export class TestPhone {
     setNativeAppearance: jest.fn(),
   };
 
+  private appStateListeners = new Set<(state) => void>();
+
   constructor(orders = [buildOrder()]) {
     this.server = new FakeApiServer(orders);
   }
@@ -46,7 +48,10 @@ export class TestPhone {
   async launchApp() {
     const { userStorage, cacheStorage, network, pushDevice, device } = this;
     const api = createApiClient('http://127.0.0.1', this.fetch);
-    jest.mocked(AppState.addEventListener).mockClear();
+    jest.mocked(AppState.addEventListener).mockImplementation((_type, listener) => {
+      this.appStateListeners.add(listener);
+      return { remove: () => this.appStateListeners.delete(listener) };
+    });
     render(
       <AppRoot
         services={{ api, userStorage, cacheStorage, network, pushDevice, device, DatePicker: FakeDatePicker }}
@@ -67,10 +72,12 @@ export class TestPhone {
     await advanceTime();
   }
 
-  async returnToForeground() {
-    act(() =>
-      jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active')),
-    );
+  returnToForeground() {
+    return this.setAppState('active');
+  }
+
+  async setAppState(state) {
+    act(() => [...this.appStateListeners].forEach((listener) => listener(state)));
     await advanceTime();
   }
 

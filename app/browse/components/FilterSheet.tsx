@@ -7,8 +7,9 @@ import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Sheet } from '@/components/Sheet';
+import { useFormatTotal } from '@/hooks/useFormatTotal';
 import { useAppStore } from '@/store/AppContext';
-import { formatCount } from '@/utils/formatCount';
+import { getNounForm } from '@/utils/formatCount';
 import { IMPACT_LEVELS, IMPACT_SCORES } from '@/utils/impactLevels';
 import { filterOrders, isInImpactRange, type OrderFilters } from '@/utils/orderFilters';
 import { STATUS_LABELS } from '@/utils/orderLabels';
@@ -32,10 +33,12 @@ const STATUS_OPTIONS = Object.entries(STATUS_LABELS).map(([id, label]) => ({ id:
 export function FilterSheet({ target, query, onClose }: Props) {
   const { orders, topics, affectedGroups } = useAppStore('orders', (state) => state);
   const { filters, updateFilters, resetFilters } = useAppStore('filters', (state) => state);
+  const formatTotal = useFormatTotal();
   const [draft, setDraft] = useState(filters);
   const updateDraft = (changes: Partial<OrderFilters>) => setDraft({ ...draft, ...changes });
 
   const searchResults = useMemo(() => selectOrders(orders, query, {}, 'newest'), [orders, query]);
+  const resultCount = filterOrders(searchResults, draft).length;
   const presidents = useMemo(() => [...new Set(orders.flatMap((order) => order.president ?? []))], [orders]);
 
   function applyDraft() {
@@ -52,7 +55,7 @@ export function FilterSheet({ target, query, onClose }: Props) {
     <Row style={styles.footer}>
       <Button variant="secondary" label="Reset" onPress={showAllOrders} style={styles.resetButton} />
       <Button
-        label={`Apply · ${formatCount(filterOrders(searchResults, draft).length, 'order')}`}
+        label={`Apply · ${formatTotal(resultCount)} ${getNounForm(resultCount, 'order')}`}
         onPress={applyDraft}
         style={styles.applyButton}
       />

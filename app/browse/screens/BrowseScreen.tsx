@@ -57,7 +57,12 @@ export function BrowseScreen() {
         <FilterChips onOpenSheet={setSheetTarget} />
         <PartialArchiveNotice />
         <Row isSpaceBetween canWrap gap={0} style={styles.resultBar}>
-          <AppText testID="result-count" aria-live="polite" variant="smallLabel" color="mutedText">
+          <AppText
+            testID="result-count"
+            accessibilityLiveRegion="polite"
+            variant="smallLabel"
+            color="mutedText"
+          >
             {formatTotal(results.length)} {getNounForm(results.length, 'order')}
           </AppText>
           <SortButton />

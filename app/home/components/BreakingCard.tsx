@@ -12,6 +12,7 @@ import { TextButton } from '@/components/TextButton';
 import { Touchable } from '@/components/Touchable';
 import { useOpenOrder } from '@/hooks/useOpenOrder';
 import { useAppStore } from '@/store/AppContext';
+import { getTitleVariant } from '@/theme/typography';
 import { formatAge } from '@/utils/formatDate';
 import { describeOrder } from '@/utils/orderLabels';
 import type { BreakingHero } from '../hero';
@@ -37,7 +38,7 @@ export function BreakingCard({ hero: { leadOrder, otherOrders } }: { hero: Break
           </AppText>
           <NumberBadge eoNumber={leadOrder.eoNumber} />
         </Row>
-        <AppText variant="officialHeadline" numberOfLines={5}>
+        <AppText variant={getTitleVariant(leadOrder.title)} numberOfLines={5}>
           {leadOrder.title}
         </AppText>
         <AppText>

@@ -25,4 +25,4 @@ export function HeroCard({ tag, caption, children }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingBottom: 6 } });
+const styles = StyleSheet.create({ card: { gap: 0, paddingBottom: 6 } });

@@ -1,7 +1,4 @@
-import { TextButton } from '@/components/TextButton';
 import { useFormatTotal } from '@/hooks/useFormatTotal';
-import { useOpenBrowse } from '@/hooks/useOpenBrowse';
-import { getYear, getYearToDate } from '@/utils/dates';
 import { getNounForm } from '@/utils/formatCount';
 import type { PerspectiveHero, YearPeriod } from '../hero';
 import { HeroCard } from './HeroCard';
@@ -10,8 +7,7 @@ import { TopicComparison } from './TopicComparison';
 
 export function PerspectiveCard({ hero }: { hero: PerspectiveHero }) {
   const formatTotal = useFormatTotal();
-  const openBrowse = useOpenBrowse();
-  const year = getYear(hero.current.range.to);
+  const { year } = hero.current;
 
   const toStatistic = (caption: string, { count, range }: YearPeriod) => ({
     caption,
@@ -28,15 +24,7 @@ export function PerspectiveCard({ hero }: { hero: PerspectiveHero }) {
           toStatistic(`By this date in ${year - 1}`, hero.previous),
         ]}
       />
-      {hero.topics.length > 0 ? (
-        <TopicComparison hero={hero} />
-      ) : (
-        <TextButton
-          icon="time-outline"
-          label={`Look back at ${year - 1}`}
-          onPress={() => openBrowse({ publishedRange: getYearToDate(`${year - 1}-12-31`) })}
-        />
-      )}
+      {hero.topics.length > 0 && <TopicComparison hero={hero} />}
     </HeroCard>
   );
 }

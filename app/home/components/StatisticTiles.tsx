@@ -47,7 +47,7 @@ export function StatisticTiles({ statistics }: { statistics: Statistic[] }) {
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    tiles: { gap: 8, marginTop: 2 },
+    tiles: { gap: 8, marginTop: 10, marginBottom: 8 },
     horizontal: { flexDirection: 'row' },
     tile: {
       justifyContent: 'space-between',

@@ -9,27 +9,37 @@ import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { useOpenBrowse } from '@/hooks/useOpenBrowse';
 import { MIN_TOUCH_SIZE } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeContext';
-import { getYear } from '@/utils/dates';
 import type { PerspectiveHero, YearPeriod } from '../hero';
 import { YearLegend } from './YearLegend';
 
 /** The rest of a bar's row holds its count. */
 const MAX_BAR_PERCENT = 78;
 
-export function TopicComparison({ hero: { current, previous, topics } }: { hero: PerspectiveHero }) {
+export function TopicComparison({ hero: { current, topicPeriods, topics } }: { hero: PerspectiveHero }) {
   const { colors } = useTheme();
   const { isLargeText } = useLayoutMetrics();
   const formatTotal = useFormatTotal();
   const openBrowse = useOpenBrowse();
-  const year = getYear(current.range.to);
   const maxCount = Math.max(
-    ...topics.flatMap((topic) => [getCount(current, topic), getCount(previous, topic)]),
+    ...topics.flatMap((topic) => topicPeriods.map((period) => getCount(period, topic))),
   );
 
-  const renderBar = (count: number, color: string) => (
-    <Row gap={6}>
+  function openTopic(topic: Topic) {
+    const period = topicPeriods.find((candidate) => getCount(candidate, topic) > 0) ?? current;
+    openBrowse({ topicIds: [topic.id], publishedRange: period.range });
+  }
+
+  const describeCounts = (topic: Topic) =>
+    topicPeriods.map((period) => `${formatTotal(getCount(period, topic))} in ${period.year}`).join(', ');
+
+  const renderBar = (period: YearPeriod, count: number) => (
+    <Row key={period.year} gap={6}>
       <View
-        style={[styles.bar, { width: `${(count / maxCount) * MAX_BAR_PERCENT}%`, backgroundColor: color }]}
+        style={[
+          styles.bar,
+          { width: `${(count / maxCount) * MAX_BAR_PERCENT}%` },
+          { backgroundColor: period === current ? colors.brand : colors.mutedMark },
+        ]}
       />
       <AppText variant="metadata" color="mutedText">
         {formatTotal(count)}
@@ -44,20 +54,20 @@ export function TopicComparison({ hero: { current, previous, topics } }: { hero:
           Busiest topics
         </AppText>
         <Row gap={10}>
-          <YearLegend label={String(year)} isCurrentYear />
-          <YearLegend label={String(year - 1)} />
+          {topicPeriods.map((period) => (
+            <YearLegend
+              key={period.year}
+              label={topicPeriods.length === 1 ? `All of ${period.year}` : String(period.year)}
+              isCurrentYear={period === current}
+            />
+          ))}
         </Row>
       </Row>
       {topics.map((topic) => (
         <Touchable
           key={topic.id}
-          aria-label={`${topic.label}: ${getCount(current, topic)} this year, ${getCount(previous, topic)} by this date last year`}
-          onPress={() =>
-            openBrowse({
-              topicIds: [topic.id],
-              publishedRange: (getCount(current, topic) > 0 ? current : previous).range,
-            })
-          }
+          aria-label={`${topic.label}: ${describeCounts(topic)}`}
+          onPress={() => openTopic(topic)}
           style={[styles.topic, !isLargeText && styles.horizontal]}
         >
           <Row style={!isLargeText && styles.name}>
@@ -65,8 +75,7 @@ export function TopicComparison({ hero: { current, previous, topics } }: { hero:
             <AppText variant="label">{topic.label}</AppText>
           </Row>
           <View style={!isLargeText && styles.bars}>
-            {renderBar(getCount(current, topic), colors.brand)}
-            {renderBar(getCount(previous, topic), colors.mutedMark)}
+            {topicPeriods.map((period) => renderBar(period, getCount(period, topic)))}
           </View>
         </Touchable>
       ))}

@@ -11,7 +11,8 @@ import type { ColorName } from '@/theme/theme';
 import { useTheme } from '@/theme/ThemeContext';
 import { formatCount } from '@/utils/formatCount';
 import type { Trend } from '../computeHome';
-import { layOutTreemap, TILE_PADDING } from '../treemapLayout';
+import { layOutTreemap } from '../treemapLayout';
+import { TILE_PADDING } from '../treemapRows';
 
 export function TopicTreemap({ trend: { topicCounts, range } }: { trend: Trend }) {
   const { colors } = useTheme();

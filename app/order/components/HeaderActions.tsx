@@ -25,7 +25,7 @@ export function HeaderActions({ order }: { order: Order }) {
     if (!savedOrder) {
       saveOrder(order);
       void storeOfflineCopy(order.documentNumber);
-    } else if (savedOrder.note) {
+    } else if (savedOrder.note || savedOrder.draft) {
       setIsConfirming(true);
     } else {
       deleteSavedOrder(order.documentNumber);

@@ -16,7 +16,7 @@ export function MissingSummary({ order }: { order: Order }) {
         </Row>
         <AppText variant="bodySmall" color="mutedText">
           {order.summary.status === 'failed'
-            ? 'The draft didn’t pass our checks, so we aren’t showing it.'
+            ? 'We haven’t been able to make a reliable one yet.'
             : 'It will appear here once it has been written and checked.'}{' '}
           Meanwhile, you can read the order itself.
         </AppText>

@@ -10,13 +10,12 @@ import { ImpactRubric } from '@/components/ImpactRubric';
 import { NumberBadge } from '@/components/NumberBadge';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
-import { Tag } from '@/components/Tag';
+import { StatusTag } from '@/components/StatusTag';
 import { Touchable } from '@/components/Touchable';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/theme/metrics';
 import type { Theme } from '@/theme/theme';
 import { useStyles } from '@/theme/ThemeContext';
 import { formatDate } from '@/utils/formatDate';
-import { STATUS_LABELS } from '@/utils/orderLabels';
 import { OrderTitle } from './OrderTitle';
 import { StatusRow } from './StatusRow';
 
@@ -32,7 +31,7 @@ export function OrderHeader({ order }: { order: Order }) {
         <AppText selectable variant="metadata" color="mutedText" style={styles.citation}>
           {order.citation}
         </AppText>
-        {order.legalStatus !== 'none_recorded' && <Tag label={STATUS_LABELS[order.legalStatus]} />}
+        <StatusTag status={order.legalStatus} />
       </Row>
       <OrderTitle title={order.title} />
       <View style={styles.byline}>

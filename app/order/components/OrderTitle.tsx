@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { TextButton } from '@/components/TextButton';
+import { getTitleVariant } from '@/theme/typography';
 import { truncateText } from '@/utils/truncateText';
 
-const MAX_HEADLINE_LENGTH = 130;
 const MAX_COLLAPSED_LENGTH = 220;
 
 export function OrderTitle({ title }: { title: string }) {
@@ -12,11 +12,7 @@ export function OrderTitle({ title }: { title: string }) {
 
   return (
     <View>
-      <AppText
-        selectable
-        role="heading"
-        variant={title.length > MAX_HEADLINE_LENGTH ? 'officialTitle' : 'officialHeadline'}
-      >
+      <AppText selectable role="heading" variant={getTitleVariant(title)}>
         {isExpanded ? title : truncateText(title, MAX_COLLAPSED_LENGTH)}
       </AppText>
       {title.length > MAX_COLLAPSED_LENGTH && (

@@ -1,10 +1,11 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Paragraph } from '@/api/types';
 import { AppText } from '@/components/AppText';
 import { DetailPlaceholder } from '@/components/DetailPlaceholder';
 import { OrderCardHeader } from '@/components/OrderCardHeader';
+import { RecycledList } from '@/components/RecycledList';
 import { ScrollColumn } from '@/components/ScrollColumn';
 import { useOrderDetail } from '@/hooks/useOrderDetail';
 import type { ScreenProps } from '@/navigation/types';
@@ -46,8 +47,10 @@ export function FullTextScreen({ route }: ScreenProps<'FullText'>) {
   };
 
   return (
-    <FlashList
-      ref={listRef}
+    <RecycledList
+      listRef={listRef}
+      // On Android a tap focuses selectable text, which would scroll the list.
+      scrollsChildToFocus={false}
       data={detail.paragraphs}
       onLoad={scrollToCitedSentence}
       renderItem={({ item, index }) => (
@@ -61,7 +64,7 @@ export function FullTextScreen({ route }: ScreenProps<'FullText'>) {
         </View>
       }
       ListFooterComponent={
-        <View style={[styles.block, styles.footer]}>
+        <View style={styles.block}>
           <AppText variant="caption" color="mutedText">
             Text from the Federal Register, laid out for your screen. The official document is the authority.
           </AppText>
@@ -74,5 +77,4 @@ export function FullTextScreen({ route }: ScreenProps<'FullText'>) {
 
 const styles = StyleSheet.create({
   block: { ...COLUMN_STYLE, gap: 12, paddingVertical: 10 },
-  footer: { paddingBottom: 28 },
 });

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CARD_ROW_STYLE, RecycledList } from '@/components/RecycledList';
 import { Section } from '@/components/Section';
-import { CARD_GAP, COLUMN_STYLE } from '@/theme/metrics';
+import { COLUMN_STYLE } from '@/theme/metrics';
 import { formatCount } from '@/utils/formatCount';
 import { groupByRelationTag, type RelatedOrder } from '../relatedOrders';
 import { RelatedOrderCard } from './RelatedOrderCard';
@@ -19,15 +19,14 @@ export function GroupedRelationList({ documentNumber, relatedOrders, header }: P
   );
 
   return (
-    <FlashList
+    <RecycledList
       data={rows}
       keyExtractor={({ group, related }) => `${group.tag} ${related.key}`}
-      contentContainerStyle={styles.content}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       renderItem={({ item: { group, related, startsGroup } }) => {
         const card = <RelatedOrderCard related={related} documentNumber={documentNumber} />;
         return (
-          <View style={styles.row}>
+          <View style={CARD_ROW_STYLE}>
             {startsGroup ? (
               <Section title={group.tag} caption={formatCount(group.members.length, 'order')}>
                 {card}
@@ -43,7 +42,5 @@ export function GroupedRelationList({ documentNumber, relatedOrders, header }: P
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: 18 },
   header: { ...COLUMN_STYLE, gap: 6, paddingVertical: 8 },
-  row: { ...COLUMN_STYLE, paddingBottom: CARD_GAP },
 });

@@ -23,7 +23,9 @@ export function RelatedOrderCard({ related, documentNumber }: Props) {
   const openOrder = useOpenOrder();
   const [isSourceOpen, setIsSourceOpen] = useState(false);
   const { order, eoNumber, relations } = related;
-  const textRelation = relations.find((relation) => relation.source === 'text');
+  const textRelations = relations.filter((relation) => relation.source === 'text');
+  const noteRelations = relations.filter((relation) => relation.source === 'disposition_notes');
+  const [textRelation] = textRelations;
 
   return (
     <Card edgeColor={related.documentNumber ? 'brand' : 'mutedMark'} style={styles.card}>
@@ -48,9 +50,10 @@ export function RelatedOrderCard({ related, documentNumber }: Props) {
         >
           {getRelatedTitle(related)}
         </AppText>
-        {relations.every((relation) => relation.source === 'disposition_notes') && (
+        {noteRelations.length > 0 && (
           <AppText variant="caption" color="mutedText">
             According to the Federal Register’s notes
+            {textRelation && `: ${describeRelations(noteRelations, documentNumber)}`}
           </AppText>
         )}
       </Touchable>
@@ -65,7 +68,7 @@ export function RelatedOrderCard({ related, documentNumber }: Props) {
       {textRelation && isSourceOpen && (
         <RelationSourceSheet
           relation={textRelation}
-          description={describeRelations(relations, documentNumber)}
+          description={describeRelations(textRelations, documentNumber)}
           onClose={() => setIsSourceOpen(false)}
         />
       )}

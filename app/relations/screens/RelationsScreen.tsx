@@ -58,7 +58,7 @@ export function RelationsScreen({ navigation, route }: ScreenProps<'Relations'>)
         <EmptyState
           icon="git-network-outline"
           title="No related orders"
-          message="We found no order that this one changes, or that changes it. Save it to hear if that happens."
+          message="We found no order that this one changes, or that changes it. Save it to see if that happens."
         >
           <Button variant="secondary" label="Back to the order" onPress={navigation.goBack} />
         </EmptyState>

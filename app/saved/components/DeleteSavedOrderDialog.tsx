@@ -1,6 +1,6 @@
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { useAppStore } from '@/store/AppContext';
-import type { SavedOrder } from '@/store/savedOrdersStore';
+import type { SavedOrder } from '@/store/savedOrdersFormat';
 import { formatOrderReference } from '@/utils/orderLabels';
 
 interface Props {
@@ -8,14 +8,19 @@ interface Props {
   onClose(): void;
 }
 
-export function DeleteSavedOrderDialog({ savedOrder: { documentNumber, eoNumber, note }, onClose }: Props) {
+export function DeleteSavedOrderDialog({
+  savedOrder: { documentNumber, eoNumber, note, draft },
+  onClose,
+}: Props) {
   const deleteSavedOrder = useAppStore('savedOrders', (state) => state.deleteSavedOrder);
 
   return (
     <ConfirmDialog
       title={`Delete ${formatOrderReference(eoNumber)} from Saved?`}
       message={
-        note ? 'Your note will be deleted too. This can’t be undone.' : 'You can find it again in Browse.'
+        note || draft
+          ? 'Your note will be deleted too. This can’t be undone.'
+          : 'You can find it again in Browse.'
       }
       confirmLabel="Delete"
       onConfirm={() => deleteSavedOrder(documentNumber)}

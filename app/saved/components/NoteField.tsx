@@ -1,6 +1,7 @@
 import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Row';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { RADIUS } from '@/theme/metrics';
 import type { Theme } from '@/theme/theme';
 import { useStyles, useTheme } from '@/theme/ThemeContext';
@@ -15,12 +16,15 @@ interface Props {
 /** At this share of the window's height, the field and its counter end above the keyboard. */
 const HEIGHT_FRACTION = 0.22;
 
+const TOO_LONG_MESSAGE = 'This note is too long.';
+
 export function NoteField({ text, onChangeText }: Props) {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const { height } = useWindowDimensions();
   const length = text.trim().length;
   const isTooLong = length > MAX_NOTE_LENGTH;
+  useAnnouncement(isTooLong ? TOO_LONG_MESSAGE : undefined);
 
   return (
     <>
@@ -37,8 +41,8 @@ export function NoteField({ text, onChangeText }: Props) {
         style={[styles.input, { height: height * HEIGHT_FRACTION }, isTooLong && styles.invalid]}
       />
       <Row isSpaceBetween canWrap>
-        <AppText aria-live="polite" variant="caption" color={isTooLong ? 'accent' : 'mutedText'}>
-          {isTooLong ? 'This note is too long.' : 'Notes stay on this phone.'}
+        <AppText variant="caption" color={isTooLong ? 'accent' : 'mutedText'}>
+          {isTooLong ? TOO_LONG_MESSAGE : 'Notes stay on this phone.'}
         </AppText>
         <AppText variant="smallLabel" color={isTooLong ? 'accent' : 'mutedText'}>
           {length} of {MAX_NOTE_LENGTH}

@@ -13,7 +13,7 @@ import { Touchable } from '@/components/Touchable';
 import { useOpenOrder } from '@/hooks/useOpenOrder';
 import { useOrderDetail } from '@/hooks/useOrderDetail';
 import type { AppNavigation } from '@/navigation/types';
-import type { SavedOrder } from '@/store/savedOrdersStore';
+import type { SavedOrder } from '@/store/savedOrdersFormat';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/theme/metrics';
 import type { Theme } from '@/theme/theme';
 import { useStyles } from '@/theme/ThemeContext';
@@ -30,7 +30,8 @@ export function SavedOrderCard({ savedOrder, onDelete }: Props) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation<AppNavigation>();
   const openOrder = useOpenOrder();
-  const { documentNumber, eoNumber, note } = savedOrder;
+  const { documentNumber, eoNumber, draft } = savedOrder;
+  const note = draft ? `Draft: ${draft}` : savedOrder.note;
   const { order } = useOrderDetail(documentNumber);
   const changes = order ? listChangesExcept(order, savedOrder.initialChangeIds) : [];
 

@@ -1,6 +1,6 @@
 import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useLayoutEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AppState, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { ScrollColumn } from '@/components/ScrollColumn';
@@ -16,14 +16,22 @@ export function NoteEditorScreen({ navigation, route }: ScreenProps<'NoteEditor'
   const { documentNumber } = route.params;
   const order = useOrder(documentNumber);
   const savedOrder = useAppStore('savedOrders', (state) => findSavedOrder(state, documentNumber));
-  const { saveOrder, setNote } = useAppStore('savedOrders', (state) => state);
+  const { saveOrder, setNote, setDraft } = useAppStore('savedOrders', (state) => state);
   const storedNote = savedOrder?.note ?? '';
-  const [text, setText] = useState(storedNote);
+  const [text, setText] = useState(savedOrder?.draft ?? storedNote);
   const [isSaved, setIsSaved] = useState(false);
   const [isConfirmingTruncation, setIsConfirmingTruncation] = useState(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(!isSaved && text.trim() !== storedNote, ({ data }) => setBlockedAction(data.action));
+
+  // The system can end a background app without notice.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () =>
+      setDraft(documentNumber, text.trim() === storedNote ? undefined : text),
+    );
+    return () => subscription.remove();
+  }, [documentNumber, setDraft, storedNote, text]);
 
   // Leaves after the render that lifts `usePreventRemove`.
   useEffect(() => {
@@ -35,6 +43,11 @@ export function NoteEditorScreen({ navigation, route }: ScreenProps<'NoteEditor'
     if (order) saveOrder(order);
     setNote(documentNumber, text);
     setIsSaved(true);
+  }
+
+  function discardChanges(action: NavigationAction) {
+    setDraft(documentNumber, undefined);
+    navigation.dispatch(action);
   }
 
   useLayoutEffect(() => {
@@ -73,7 +86,7 @@ export function NoteEditorScreen({ navigation, route }: ScreenProps<'NoteEditor'
           message="What you typed hasn’t been saved."
           cancelLabel="Keep editing"
           confirmLabel="Discard"
-          onConfirm={() => navigation.dispatch(blockedAction)}
+          onConfirm={() => discardChanges(blockedAction)}
           onClose={() => setBlockedAction(null)}
         />
       )}

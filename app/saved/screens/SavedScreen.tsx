@@ -1,15 +1,15 @@
-import { useIsFocused, useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useIsFocused } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { CARD_ROW_STYLE, RecycledList } from '@/components/RecycledList';
 import { ScreenTitle } from '@/components/ScreenTitle';
 import { ScrollColumn } from '@/components/ScrollColumn';
 import { useOpenBrowse } from '@/hooks/useOpenBrowse';
 import { useAppStore } from '@/store/AppContext';
-import type { SavedOrder } from '@/store/savedOrdersStore';
-import { CARD_GAP, COLUMN_STYLE } from '@/theme/metrics';
+import type { SavedOrder } from '@/store/savedOrdersFormat';
 import { formatCount } from '@/utils/formatCount';
 import { DeleteSavedOrderDialog } from '../components/DeleteSavedOrderDialog';
 import { SavedOrderCard } from '../components/SavedOrderCard';
@@ -22,7 +22,6 @@ export function SavedScreen() {
   const changedOrders = useUnseenChangedOrders();
   const [orderToDelete, setOrderToDelete] = useState<SavedOrder | null>(null);
   const listRef = useRef<FlashListRef<SavedOrder>>(null);
-  useScrollToTop(listRef);
 
   useEffect(() => {
     if (!isFocused || changedOrders.length === 0) return;
@@ -47,20 +46,17 @@ export function SavedScreen() {
 
   return (
     <>
-      <FlashList
-        ref={listRef}
+      <RecycledList
+        listRef={listRef}
         data={savedOrders}
         keyExtractor={(savedOrder) => savedOrder.id}
-        // A newly saved or changed order is inserted at the top and must come into view.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.content}
         ListHeaderComponent={
-          <View style={styles.row}>
+          <View style={[CARD_ROW_STYLE, { paddingTop: 6 }]}>
             <ScreenTitle title="Saved" caption={formatCount(savedOrders.length, 'order')} />
           </View>
         }
         renderItem={({ item }) => (
-          <View style={styles.row}>
+          <View style={CARD_ROW_STYLE}>
             <SavedOrderCard savedOrder={item} onDelete={() => setOrderToDelete(item)} />
           </View>
         )}
@@ -71,8 +67,3 @@ export function SavedScreen() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingTop: 8, paddingBottom: 18 },
-  row: { ...COLUMN_STYLE, paddingBottom: CARD_GAP },
-});

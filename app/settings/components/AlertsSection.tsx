@@ -50,7 +50,8 @@ export function AlertsSection() {
 
   const toggle = (
     <Switch
-      aria-label="Breaking alerts"
+      accessibilityLabel="Breaking alerts"
+      style={{ alignSelf: 'center' }}
       value={isOn || alerts.isEnabling}
       disabled={alerts.isEnabling}
       onValueChange={(value) => (value ? alerts.enableAlerts() : alerts.disableAlerts())}
@@ -92,14 +93,14 @@ export function AlertsSection() {
 }
 
 function useAlertsDescription(): string {
-  const { isEnabling, hasUnsentChange } = useAppStore('alerts', (state) => state);
+  const isEnabling = useAppStore('alerts', (state) => state.isEnabling);
   const { breakingAlerts, registration } = useAppStore('preferences', (state) => state);
   const isOnline = useAppStore('environment', (state) => state.isOnline);
 
   if (isEnabling) return 'Turning on…';
-  if (!isOnline && breakingAlerts && registration !== 'confirmed') return 'Starts when you’re back online';
-  if (!isOnline && hasUnsentChange && registration === 'confirmed')
-    return 'Changes apply when you’re back online';
+  if (breakingAlerts && registration !== 'confirmed')
+    return isOnline ? 'Not started yet' : 'Starts when you’re back online';
+  if (!breakingAlerts && registration === 'confirmed' && !isOnline) return 'Stops when you’re back online';
   return 'New orders with impact 4 or 5';
 }
 

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { ALERT_RESYNC_DELAY_MS } from '@/store/startAutomaticUpdates';
 import { FakePushDevice } from '../../../dev/fakes/FakePushDevice';
-import { buildOrder, setAgeInHours } from '../../support/orders';
+import { buildOrder, backdateByHours } from '../../support/orders';
 import { advanceTime, launchApp, TestPhone } from '../../support/testPhone';
 import { openTab, returnToTabRoot } from '../../support/userActions';
 
@@ -9,7 +9,7 @@ const ORDER = buildOrder({
   eoNumber: 90002,
   title: 'Closing the Harbors',
   impactScore: 5,
-  ...setAgeInHours(0),
+  ...backdateByHours(0),
 });
 const { documentNumber } = ORDER;
 

@@ -86,6 +86,29 @@ test('alerts turned on offline say that they have not started', async () => {
   expect(screen.getByText('Starts when you’re back online')).toBeOnTheScreen();
 });
 
+test('alerts turned on offline survive a failed request on reconnection', async () => {
+  await phone.setIsOnline(false);
+  await setToggle(true);
+  phone.fault = '500';
+  await phone.setIsOnline(true);
+  phone.fault = 'none';
+
+  await phone.returnToForeground();
+
+  expect(listRegistrations()).toHaveLength(1);
+});
+
+test('a registration whose answer was lost is withdrawn', async () => {
+  phone.fetch.mockImplementationOnce(async (request) => {
+    await phone.server.handleRequest(request);
+    throw new Error('Connection reset');
+  });
+
+  await setToggle(true);
+
+  expect(listRegistrations()).toEqual([]);
+});
+
 describe('with alerts on', () => {
   beforeEach(() => setToggle(true));
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildOrders, setAgeInDays } from '../../support/orders';
+import { buildOrders, backdateByDays } from '../../support/orders';
 import { launchApp } from '../../support/testPhone';
 import {
   followTopic,
@@ -21,11 +21,16 @@ beforeEach(async () => {
         impactScore: 5,
         affectedGroups: ['federal-employees'],
         president: 'Kim Example',
-        ...setAgeInDays(400),
+        ...backdateByDays(400),
       },
-      { impactScore: 3, affectedGroups: ['federal-employees'], legalStatus: 'revoked', ...setAgeInDays(40) },
-      { impactScore: 5, affectedGroups: ['veterans'], topics: ['trade'], ...setAgeInDays(20) },
-      { impactScore: 4, affectedGroups: ['veterans', 'federal-employees'], ...setAgeInDays(10) },
+      {
+        impactScore: 3,
+        affectedGroups: ['federal-employees'],
+        legalStatus: 'revoked',
+        ...backdateByDays(40),
+      },
+      { impactScore: 5, affectedGroups: ['veterans'], topics: ['trade'], ...backdateByDays(20) },
+      { impactScore: 4, affectedGroups: ['veterans', 'federal-employees'], ...backdateByDays(10) },
     ),
   );
   await openTab('Browse');
@@ -100,8 +105,8 @@ test('a date preset limits the list by publication date', async () => {
 test('a custom date range includes both of its ends', async () => {
   await selectDraft();
   await selectRadio('Pick dates');
-  await typeText('Published from', setAgeInDays(40).publicationDate);
-  await typeText('Published to', setAgeInDays(20).publicationDate);
+  await typeText('Published from', backdateByDays(40).publicationDate);
+  await typeText('Published to', backdateByDays(20).publicationDate);
   await pressButton(/^Apply/);
 
   expect(listCardNumbers()).toEqual([90003, 90002]);

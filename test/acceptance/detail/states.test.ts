@@ -34,7 +34,7 @@ test('a pending summary without an abstract offers the full text', async () => {
 test('a failed summary says why it is not shown', async () => {
   await showOrder({ summary: { ...buildOrder({ impactScore: null }).summary, status: 'failed' } });
 
-  expect(screen.getByText(/didn’t pass our checks/)).toBeOnTheScreen();
+  expect(screen.getByText(/haven’t been able to make a reliable one/)).toBeOnTheScreen();
 });
 
 test('an order without text keeps its official link', async () => {
@@ -139,4 +139,15 @@ test('a regenerated summary is never paired with the old citations', async () =>
 
   expect(screen.getByText(/replace every buoy/)).toBeOnTheScreen();
   expect(screen.queryByRole('link', { name: /§/ })).toBeNull();
+});
+
+test('a detail that is older than the list can be requested again', async () => {
+  const phone = await launchApp();
+  phone.fetch.mockImplementation(async () =>
+    Response.json(buildOrder({ updatedAt: new Date(0).toISOString() })),
+  );
+
+  await openOrder();
+
+  expect(getButton('Try again')).toBeOnTheScreen();
 });

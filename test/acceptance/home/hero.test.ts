@@ -1,13 +1,13 @@
 import { screen, within } from '@testing-library/react-native';
 import { HOUR_MS } from '@/utils/dates';
-import { buildOrder, buildOrders, NOW, setAgeInDays, setAgeInHours } from '../../support/orders';
+import { buildOrder, buildOrders, NOW, backdateByDays, backdateByHours } from '../../support/orders';
 import { advanceTime, launchApp } from '../../support/testPhone';
 import { getTab, listCardNumbers, pressButton } from '../../support/userActions';
 
 const getHero = () => within(screen.getByTestId('hero'));
 
 test('acceptance 1: an impact 5 order from 10 h ago opens Home on Breaking', async () => {
-  await launchApp([buildOrder({ title: 'Closing the Harbors', impactScore: 5, ...setAgeInHours(10) })]);
+  await launchApp([buildOrder({ title: 'Closing the Harbors', impactScore: 5, ...backdateByHours(10) })]);
 
   expect(getTab('Home')).toBeSelected();
   expect(getHero().getByText('Breaking')).toBeOnTheScreen();
@@ -16,7 +16,7 @@ test('acceptance 1: an impact 5 order from 10 h ago opens Home on Breaking', asy
 });
 
 test('acceptance 2: no order this week or within 72 h gives Perspective', async () => {
-  await launchApp([buildOrder({ impactScore: 5, ...setAgeInDays(9) })]);
+  await launchApp([buildOrder({ impactScore: 5, ...backdateByDays(9) })]);
 
   expect(getHero().getByText('Perspective')).toBeOnTheScreen();
 });
@@ -31,8 +31,8 @@ test('This Week shows the count and the average impact', async () => {
 test('"+1 more" reveals the other Breaking order', async () => {
   await launchApp(
     buildOrders(
-      { impactScore: 5, ...setAgeInHours(9) },
-      { title: 'Second Order', impactScore: 4, ...setAgeInHours(2) },
+      { impactScore: 5, ...backdateByHours(9) },
+      { title: 'Second Order', impactScore: 4, ...backdateByHours(2) },
     ),
   );
 
@@ -42,7 +42,7 @@ test('"+1 more" reveals the other Breaking order', async () => {
 });
 
 test('the Breaking card opens its order', async () => {
-  await launchApp([buildOrder({ impactScore: 5, ...setAgeInHours(10) })]);
+  await launchApp([buildOrder({ impactScore: 5, ...backdateByHours(10) })]);
 
   await pressButton(/^Breaking/);
 
@@ -51,16 +51,16 @@ test('the Breaking card opens its order', async () => {
 
 test('a Perspective topic opens its orders of this year', async () => {
   await launchApp(
-    buildOrders({ topics: ['trade'], ...setAgeInDays(40) }, { topics: ['trade'], ...setAgeInDays(400) }),
+    buildOrders({ topics: ['trade'], ...backdateByDays(40) }, { topics: ['trade'], ...backdateByDays(400) }),
   );
 
-  await pressButton(/^Trade: 1 this year/);
+  await pressButton(/^Trade: 1 in 2030/);
 
   expect(listCardNumbers()).toEqual([90001]);
 });
 
 test('Breaking ends while the app is open and offline', async () => {
-  const phone = await launchApp([buildOrder({ impactScore: 5, ...setAgeInHours(71) })]);
+  const phone = await launchApp([buildOrder({ impactScore: 5, ...backdateByHours(71) })]);
   await phone.setIsOnline(false);
   expect(getHero().getByText('Breaking')).toBeOnTheScreen();
 

@@ -1,5 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
-import { buildOrder, buildOrders, repeatOptions, setAgeInDays } from '../../support/orders';
+import { buildOrder, buildOrders, repeatOptions, backdateByDays } from '../../support/orders';
 import { launchApp } from '../../support/testPhone';
 import { listCardNumbers, openOrder, openTab, pressButton, typeText } from '../../support/userActions';
 
@@ -18,7 +18,7 @@ test('acceptance 3: 4 orders by the third day use full cards', async () => {
 });
 
 test('a week without orders shows the latest ones', async () => {
-  await launchApp([buildOrder(setAgeInDays(60))]);
+  await launchApp([buildOrder(backdateByDays(60))]);
 
   expect(screen.getByText('Latest orders')).toBeOnTheScreen();
   expect(listCardNumbers()).toEqual([90001]);
@@ -27,10 +27,10 @@ test('a week without orders shows the latest ones', async () => {
 test('acceptance 4: the Trade tile opens the Trade orders of the last 30 days', async () => {
   await launchApp(
     buildOrders(
-      { topics: ['trade'], ...setAgeInDays(30) },
-      { topics: ['trade'], ...setAgeInDays(29) },
-      { topics: ['health'], ...setAgeInDays(5) },
-      { topics: ['health', 'trade'], ...setAgeInDays(0) },
+      { topics: ['trade'], ...backdateByDays(30) },
+      { topics: ['trade'], ...backdateByDays(29) },
+      { topics: ['health'], ...backdateByDays(5) },
+      { topics: ['health', 'trade'], ...backdateByDays(0) },
     ),
   );
 
@@ -61,7 +61,7 @@ test('a tile shows the list when Browse was left on an order', async () => {
 });
 
 test('Topic Trend says when the last 30 days have no order', async () => {
-  await launchApp([buildOrder(setAgeInDays(30))]);
+  await launchApp([buildOrder(backdateByDays(30))]);
 
   expect(screen.getByText('No orders in the last 30 days')).toBeOnTheScreen();
 });

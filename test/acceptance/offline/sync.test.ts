@@ -118,3 +118,14 @@ test('another datasetId replaces the cache', async () => {
 
   expect(listCardNumbers()).toEqual([90050]);
 });
+
+test('reconnecting syncs again when the request from the lost connection times out', async () => {
+  const phone = await launchWithFault('timeout');
+  await phone.setIsOnline(false);
+  phone.fault = 'none';
+
+  await phone.setIsOnline(true);
+  await advanceTime(REQUEST_TIMEOUT_MS);
+
+  expect(listCardNumbers()).toEqual([90001]);
+});

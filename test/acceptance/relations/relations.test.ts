@@ -1,13 +1,13 @@
 import { screen, within } from '@testing-library/react-native';
 import { Text as SvgText } from 'react-native-svg';
-import { buildOrder, buildOrders, relateOrders, setAgeInDays } from '../../support/orders';
+import { buildOrder, buildOrders, relateOrders, backdateByDays } from '../../support/orders';
 import { launchApp } from '../../support/testPhone';
 import { getButton, openOrder, pressButton } from '../../support/userActions';
 
 function buildRevocation(relationFields = {}) {
   const statusCause = { documentNumber: '2030-90002', eoNumber: 90002, source: 'text' };
   const [earlier, later] = buildOrders(
-    { title: 'Earlier Order', legalStatus: 'revoked', statusCause, ...setAgeInDays(400) },
+    { title: 'Earlier Order', legalStatus: 'revoked', statusCause, ...backdateByDays(400) },
     { title: 'Later Order' },
   );
   relateOrders(later, 'revokes', earlier, relationFields);
@@ -104,4 +104,15 @@ test('an order without relations has an empty state', async () => {
   await showMapWithTargets(0);
 
   expect(screen.getByText('No related orders')).toBeOnTheScreen();
+});
+
+test('the wording of an amendment is not offered as proof of a revocation from the notes', async () => {
+  const [earlier, later] = buildRevocation({ source: 'disposition_notes' });
+  relateOrders(later, 'amends', earlier);
+  await launchApp([earlier, later]);
+  await openOrder(90001);
+
+  await pressButton('See the wording');
+
+  expect(screen.getByText('EO 90002 amends this order.')).toBeOnTheScreen();
 });

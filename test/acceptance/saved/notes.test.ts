@@ -106,3 +106,14 @@ test('a note is kept when its order was un-saved while it was being typed', asyn
 
   expect(getButton('Edit note: Half a thought')).toBeOnTheScreen();
 });
+
+test('typed text survives the system ending the app in the background', async () => {
+  await typeDraft('Half a thought');
+  await phone.setAppState('background');
+
+  await phone.relaunchApp();
+  await openTab('Saved');
+  await pressButton(/^Edit note/);
+
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Half a thought');
+});

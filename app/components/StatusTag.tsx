@@ -1,0 +1,7 @@
+import type { LegalStatus } from '@/api/types';
+import { STATUS_LABELS } from '@/utils/orderLabels';
+import { Tag } from './Tag';
+
+export function StatusTag({ status }: { status: LegalStatus }) {
+  return status === 'none_recorded' ? null : <Tag label={STATUS_LABELS[status]} />;
+}
