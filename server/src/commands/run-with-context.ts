@@ -1,4 +1,4 @@
-import { ConsoleLogger, type INestApplicationContext } from '@nestjs/common';
+import { ConsoleLogger, type INestApplicationContext, Logger } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { AppModule } from '../app.module.js';
 import { loadServerConfig } from '../config/server-config.js';
@@ -8,13 +8,11 @@ import { runCommand } from './run-command.js';
 /** Runs an operator command with the production services, without the HTTP server or the scheduler. */
 export function runWithContext(main: (context: INestApplicationContext) => Promise<void>): Promise<void> {
   return runCommand(async () => {
+    // Logging starts after initialization, so the output has only the command's own lines.
+    Logger.overrideLogger(false);
     const config = { ...loadServerConfig(process.env), isPipelineEnabled: false };
     const appModule = AppModule.forRoot(config, createProductionAdapters(process.env));
-    // Logging starts after initialization, so the output has only the command's own lines.
-    const context = await NestFactory.createApplicationContext(appModule, {
-      logger: false,
-      abortOnError: false,
-    });
+    const context = await NestFactory.createApplicationContext(appModule, { abortOnError: false });
     context.useLogger(new ConsoleLogger());
     try {
       await main(context);
