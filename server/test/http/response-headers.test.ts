@@ -22,10 +22,13 @@ test.each([
   expect((await api.get(path)).headers['cache-control']).toBe(expected);
 });
 
-test.each(['gzip', 'br'])('a page is compressed with %s', async (encoding) => {
+test.each([
+  ['gzip', 'gzip'],
+  ['gzip, deflate, br', 'br'],
+])('Accept-Encoding "%s" gets a page in %s', async (acceptedEncodings, encoding) => {
   const { api } = await createAppWithOrders(...createNumberedOrders(3));
 
-  const { headers } = await api.get('/orders').set('accept-encoding', encoding);
+  const { headers } = await api.get('/orders').set('accept-encoding', acceptedEncodings);
 
   expect(headers).toMatchObject({ 'content-encoding': encoding, vary: 'Accept-Encoding' });
 });
