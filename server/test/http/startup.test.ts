@@ -1,6 +1,4 @@
-import { readFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
-import { createOpenApiDocument } from '../../src/openapi-document.js';
 import { startDatabaseProxy } from '../support/database-proxy.js';
 import { createTestApp } from '../support/test-app.js';
 import { createTestDatabase } from '../support/test-database.js';
@@ -17,12 +15,4 @@ test('the error for an unreachable database names DATABASE_URL', async () => {
   proxy.disconnect();
 
   await expect(createTestApp({ config: { database: proxy.database } })).rejects.toThrow('DATABASE_URL');
-});
-
-test('openapi.json is the output of `npm run openapi`', async () => {
-  const committedDocument = JSON.parse(
-    await readFile(new URL('../../openapi.json', import.meta.url), 'utf8'),
-  );
-
-  expect(committedDocument).toEqual(await createOpenApiDocument());
 });

@@ -85,7 +85,7 @@ test('shutdown aborts an active run and one that waits for its lock', async () =
   const { app, upstream, runPipeline } = await createTestApp();
   upstream.overrides.set('records', stallResponse);
   const runs = Promise.allSettled([runPipeline(), runPipeline()]);
-  await vi.waitUntil(() => upstream.requests.length > 0, { timeout: 30_000 });
+  await expect.poll(() => upstream.requests).toHaveLength(1);
 
   await app.close();
 

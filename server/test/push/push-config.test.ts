@@ -1,14 +1,12 @@
 import { Logger } from '@nestjs/common';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { ConfigurationError } from '../../src/config/parse-environment.js';
 import { createPushService } from '../../src/push/native-push-service.js';
 import { loadPushConfig } from '../../src/push/push-config.js';
 import { startPushServers } from '../support/push-servers.js';
 
 function spyOnWarnings() {
-  const warnSpy = vi.spyOn(Logger.prototype, 'warn').mockImplementation(() => {});
-  onTestFinished(() => warnSpy.mockRestore());
-  return warnSpy;
+  return vi.spyOn(Logger.prototype, 'warn').mockImplementation(() => {});
 }
 
 test('a channel without credentials logs one warning', async () => {

@@ -148,7 +148,7 @@ test.each([
   const controller = new AbortController();
 
   const completion = requestCompletion(controller.signal);
-  await vi.waitUntil(() => requests.length > 0, { timeout: 30_000 });
+  await expect.poll(() => requests).toHaveLength(1);
   controller.abort(new Error('Shutdown'));
 
   await expect(completion).rejects.toBe(controller.signal.reason);
