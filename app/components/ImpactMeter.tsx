@@ -14,10 +14,11 @@ const SEGMENT_WIDTHS = { small: 5, medium: 9, large: 15 };
 
 export function ImpactMeter({ score, size = 'medium' }: Props) {
   const { colors } = useTheme();
+  const variant = size === 'large' ? 'label' : 'metadata';
 
   if (score === null) {
     return (
-      <AppText variant="metadata" color="mutedText">
+      <AppText variant={variant} color="mutedText">
         {formatImpact(score)}
       </AppText>
     );
@@ -41,7 +42,7 @@ export function ImpactMeter({ score, size = 'medium' }: Props) {
           />
         ))}
       </Row>
-      <AppText variant={size === 'large' ? 'label' : 'metadata'}>{labels[size]}</AppText>
+      <AppText variant={variant}>{labels[size]}</AppText>
     </Row>
   );
 }

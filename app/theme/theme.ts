@@ -18,7 +18,7 @@ const lightColors = {
   accent: '#A64704',
   accentTint: '#F7ECE4',
   accentBorder: '#E1C1AB',
-  tag: '#E9EBEE',
+  tag: '#EBEFF5',
 };
 
 export type ColorName = keyof typeof lightColors;

@@ -5,9 +5,9 @@ function capitalizeFirstLetter(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-/** Every amendment changes only part of an order, so it needs no qualifier. */
+/** An amendment or extension always concerns part of an order, so it needs no qualifier. */
 export function getQualifier({ type, isPartial }: Relation): string | undefined {
-  return isPartial && type !== 'amends' ? 'in part' : undefined;
+  return isPartial && type !== 'amends' && type !== 'extends' ? 'in part' : undefined;
 }
 
 function formatAction(relation: Relation, target?: string): string {

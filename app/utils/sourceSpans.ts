@@ -1,4 +1,5 @@
 import type { Paragraph, SourceSpan } from '@/api/types';
+import { truncateText } from './truncateText';
 
 export type TextRange = Pick<SourceSpan, 'startOffset' | 'endOffset'>;
 
@@ -11,7 +12,6 @@ export interface Excerpt {
 }
 
 const CONTEXT_LENGTH = 110;
-const ELLIPSIS_PREFIX = '… ';
 
 export function selectParagraphSpans(sourceSpans: SourceSpan[], paragraphIndex: number): SourceSpan[] {
   return sourceSpans.filter((span) => span.paragraphIndex === paragraphIndex);
@@ -22,6 +22,17 @@ export function shiftRanges(ranges: TextRange[], distance: number): TextRange[] 
     startOffset: range.startOffset + distance,
     endOffset: range.endOffset + distance,
   }));
+}
+
+/** Replaces the whole words before `offset` with an ellipsis, and moves `ranges` along. */
+export function truncateStart(
+  text: string,
+  ranges: TextRange[],
+  offset: number,
+): { text: string; ranges: TextRange[] } {
+  const wordOffset = text.lastIndexOf(' ', offset) + 1;
+  const prefix = wordOffset > 0 ? '… ' : '';
+  return { text: prefix + text.slice(wordOffset), ranges: shiftRanges(ranges, prefix.length - wordOffset) };
 }
 
 export function getSpanText(paragraphs: Paragraph[], span: SourceSpan): string {
@@ -43,13 +54,13 @@ export function buildExcerpts(paragraphs: Paragraph[], sourceSpans: SourceSpan[]
     const spans = selectParagraphSpans(sourceSpans, paragraphIndex);
     if (spans.length === 0) return [];
 
-    const startOffset =
-      text.lastIndexOf(' ', Math.min(...spans.map((span) => span.startOffset)) - CONTEXT_LENGTH) + 1;
-    const endOffset = text.indexOf(' ', Math.max(...spans.map((span) => span.endOffset)) + CONTEXT_LENGTH);
-    const prefix = startOffset > 0 ? ELLIPSIS_PREFIX : '';
-    const body = endOffset === -1 ? text.slice(startOffset) : `${text.slice(startOffset, endOffset)} …`;
-    const ranges = shiftRanges(spans, prefix.length - startOffset);
-    return { paragraphIndex, sectionLabel, text: prefix + body, ranges };
+    const startOffset = Math.min(...spans.map((span) => span.startOffset)) - CONTEXT_LENGTH;
+    const endOffset = Math.max(...spans.map((span) => span.endOffset)) + CONTEXT_LENGTH;
+    return {
+      paragraphIndex,
+      sectionLabel,
+      ...truncateStart(truncateText(text, endOffset), spans, startOffset),
+    };
   });
 }
 

@@ -1,28 +1,31 @@
 import type { Order } from '@/api/types';
 import type { CardHighlights } from '@/components/OrderCard';
-import type { TextRange } from '@/utils/sourceSpans';
+import { truncateStart, type TextRange } from '@/utils/sourceSpans';
 import { listWords, normalizeText } from './normalizeText';
 import type { SearchQuery } from './parseQuery';
 import { containsAnyNeedle } from './searchOrders';
 
-/** Does not match after an abbreviation in capitals, such as "U.S.". */
-const SENTENCE_BOUNDARY = / (?<=[^A-Z]\.”? )/;
+/** A match that starts later than this in the summary would not fit on a card. */
+const MAX_VISIBLE_OFFSET = 90;
+const EXCERPT_LEAD_LENGTH = 40;
 
-/** When neither the title nor the first sentence has a match, the excerpt is the first sentence that has. */
+/** When the title has no match, the excerpt moves far enough to show the summary's first one. */
 export function getCardHighlights({ title, summary }: Order, query: SearchQuery): CardHighlights {
   const titleRanges = findMatchRanges(title, query);
-  const excerptRanges = findMatchRanges(summary.firstSentence ?? '', query);
+  const text = titleRanges.length > 0 ? summary.firstSentence : summary.plainSummary;
+  const ranges = findMatchRanges(text ?? '', query);
+  const [firstRange] = ranges;
 
-  if (summary.status === 'ready' && titleRanges.length === 0 && excerptRanges.length === 0) {
-    for (const sentence of summary.plainSummary
-      .slice(summary.firstSentence.length)
-      .split(SENTENCE_BOUNDARY)) {
-      const excerpt = `… ${sentence.trim()}`;
-      const ranges = findMatchRanges(excerpt, query);
-      if (ranges.length > 0) return { titleRanges, excerpt, excerptRanges: ranges };
-    }
+  if (!text || !firstRange) return { titleRanges, excerpt: summary.firstSentence, excerptRanges: [] };
+  if (titleRanges.length > 0 || firstRange.startOffset <= MAX_VISIBLE_OFFSET) {
+    return { titleRanges, excerpt: text, excerptRanges: ranges };
   }
-  return { titleRanges, excerpt: summary.firstSentence, excerptRanges };
+  const { text: excerpt, ranges: excerptRanges } = truncateStart(
+    text,
+    ranges,
+    firstRange.startOffset - EXCERPT_LEAD_LENGTH,
+  );
+  return { titleRanges, excerpt, excerptRanges };
 }
 
 /** Returns the whole words and phrases of `text` that match `query`, in text order. */

@@ -18,6 +18,8 @@ interface Props {
 }
 
 const MAX_QUOTATION_LENGTH = 170;
+/** The section marker repeats it. */
+const SUBSECTION_LETTER = /^\(\w{1,5}\) /;
 
 export function KeyDatesSection({ detail, onSelect }: Props) {
   if (detail.keyDates.length === 0) return null;
@@ -34,8 +36,10 @@ export function KeyDatesSection({ detail, onSelect }: Props) {
         onPress={() => onSelect({ text, isAiWritten: false, citation })}
       >
         <DateRow date={date} caption={KEY_DATE_LABELS[kind]}>
-          <AppText variant="officialExcerpt">
-            {truncateText(quotation, MAX_QUOTATION_LENGTH)}
+          <AppText variant="bodySmall">
+            <AppText variant="officialExcerpt">
+              {truncateText(quotation.replace(SUBSECTION_LETTER, ''), MAX_QUOTATION_LENGTH)}
+            </AppText>
             <SectionMarker citation={citation} />
           </AppText>
         </DateRow>

@@ -2,7 +2,6 @@ import { StyleSheet, Text } from 'react-native';
 import type { Paragraph } from '@/api/types';
 import { AppText } from '@/components/AppText';
 import { HighlightedText } from '@/components/HighlightedText';
-import { COLUMN_STYLE, GUTTER } from '@/theme/metrics';
 import { TYPOGRAPHY } from '@/theme/typography';
 import { shiftRanges, type TextRange } from '@/utils/sourceSpans';
 
@@ -26,7 +25,7 @@ export function OrderParagraph({ paragraph: { text, sectionLabel }, ranges }: Pr
       style={[
         styles.paragraph,
         sectionNumber !== '' && styles.sectionStart,
-        { paddingLeft: GUTTER + indentLevel * INDENT_WIDTH },
+        { paddingLeft: indentLevel * INDENT_WIDTH },
       ]}
     >
       <Text style={styles.sectionNumber}>
@@ -41,7 +40,7 @@ export function OrderParagraph({ paragraph: { text, sectionLabel }, ranges }: Pr
 }
 
 const styles = StyleSheet.create({
-  paragraph: { ...COLUMN_STYLE, paddingVertical: 6 },
+  paragraph: { paddingVertical: 6 },
   sectionStart: { paddingTop: 18 },
   sectionNumber: { fontFamily: TYPOGRAPHY.officialTitle.fontFamily },
 });

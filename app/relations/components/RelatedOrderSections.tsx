@@ -8,6 +8,7 @@ import type { AppNavigation } from '@/navigation/types';
 import { useAppStore } from '@/store/AppContext';
 import { listRelatedOrders, type RelatedOrder } from '../relatedOrders';
 import { RelatedOrderCard } from './RelatedOrderCard';
+import { TimelineEntry } from './TimelineEntry';
 
 interface Props {
   order: Order;
@@ -38,6 +39,13 @@ export function RelatedOrderSections({ order, hasMapLink }: Props) {
       <RelatedOrderCard key={related.key} related={related} documentNumber={documentNumber} />
     ));
 
+  const renderTimeline = (items: RelatedOrder[]) =>
+    renderCards(items).map((card, index) => (
+      <TimelineEntry key={card.key} isLast={index === items.length - 1}>
+        {card}
+      </TimelineEntry>
+    ));
+
   if (relatedOrders.length === 0) {
     return (
       <Section title="Related orders" action={mapLink}>
@@ -52,7 +60,7 @@ export function RelatedOrderSections({ order, hasMapLink }: Props) {
     <>
       {laterOrders.length > 0 && (
         <Section title="What happened later" action={mapLink}>
-          <ExpandableList items={laterOrders} previewCount={4} renderItems={renderCards} />
+          <ExpandableList items={laterOrders} previewCount={4} renderItems={renderTimeline} />
         </Section>
       )}
       {otherOrders.length > 0 && (
