@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { normalizeText } from '../order-text/normalize-text.js';
+import { listIssueMessages } from '../utils/error-message.js';
 import { impactScoreSchema } from './summary.schema.js';
 import { affectedGroupIdSchema, topicIdSchema } from './taxonomy.js';
 
@@ -52,7 +53,5 @@ export function parseSummaryReply(content: string): { reply?: SummaryReply; form
   if (json === undefined) return { formatViolations: ['The reply is not one valid JSON object.'] };
 
   const { data: reply, error } = summaryReplySchema.safeParse(json);
-  const formatViolations =
-    error?.issues.map(({ path, message }) => `${z.core.toDotPath(path)}: ${message}`) ?? [];
-  return { reply, formatViolations };
+  return { reply, formatViolations: error ? listIssueMessages(error) : [] };
 }

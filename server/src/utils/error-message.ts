@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 /** Returns one line for a log. A refused connection can be an AggregateError, with a code but no message. */
 export function getErrorMessage(error: unknown): string {
@@ -7,7 +7,11 @@ export function getErrorMessage(error: unknown): string {
   return cause ? `${description}: ${getErrorMessage(cause)}` : description;
 }
 
-/** Returns one line with a "<path>: <problem>" entry per issue. */
+/** Returns one "<path>: <problem>" message per issue. */
+export function listIssueMessages(error: z.ZodError): string[] {
+  return error.issues.map(({ path, message }) => `${z.core.toDotPath(path)}: ${message}`);
+}
+
 export function formatIssues(error: z.ZodError): string {
-  return error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`).join('; ');
+  return listIssueMessages(error).join('; ');
 }
