@@ -1,25 +1,27 @@
 import { constants as zlibConstants } from 'node:zlib';
+import compress, { type FastifyCompressOptions } from '@fastify/compress';
+import etag from '@fastify/etag';
+import helmet, { type FastifyHelmetOptions } from '@fastify/helmet';
 import { NestFactory } from '@nestjs/core';
-import type { NestExpressApplication } from '@nestjs/platform-express';
-import compression, { type CompressionOptions } from 'compression';
-import helmet, { type HelmetOptions } from 'helmet';
+import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import type { Adapters } from './adapters.module.js';
 import { AppModule } from './app.module.js';
 import type { ServerConfig } from './config/server-config.js';
-import { FixedPrototypeAdapter } from './http/fixed-prototype-adapter.js';
 
-const MAX_BODY_SIZE = '8kb';
+const MAX_BODY_BYTES = 8 * 1024;
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 
-const COMPRESSION_OPTIONS: CompressionOptions = {
+const COMPRESSION_OPTIONS: FastifyCompressOptions = {
+  encodings: ['br', 'gzip'],
   // Above the size of a sync without changes, the most frequent response, where compression saves one packet.
-  threshold: '3kb',
+  threshold: 3 * 1024,
   // The lowest quality that keeps a full sync with full-length summaries under 1.5 MB.
-  brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 5 } },
+  brotliOptions: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 5 } },
+  globalDecompression: false,
 };
 
 /** The API serves only JSON, so headers that configure an HTML page are omitted from every response. */
-const HELMET_OPTIONS: HelmetOptions = {
+const HELMET_OPTIONS: FastifyHelmetOptions = {
   contentSecurityPolicy: {
     useDefaults: false,
     directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
@@ -34,22 +36,29 @@ const HELMET_OPTIONS: HelmetOptions = {
 };
 
 /** Returns the configured application, not yet listening. */
-export async function createApp(config: ServerConfig, adapters: Adapters): Promise<NestExpressApplication> {
-  const appModule = AppModule.forRoot(config, adapters);
-  const app = await NestFactory.create<NestExpressApplication>(appModule, new FixedPrototypeAdapter(), {
-    bodyParser: false,
-    // A startup error is thrown to the caller instead of being logged with its stack trace.
-    abortOnError: false,
-    bufferLogs: true,
-    autoFlushLogs: false,
+export async function createApp(config: ServerConfig, adapters: Adapters): Promise<NestFastifyApplication> {
+  const httpAdapter = new FastifyAdapter({
+    bodyLimit: MAX_BODY_BYTES,
+    trustProxy: (_address, hopIndex) => hopIndex < config.trustedProxyCount,
   });
+  const app = await NestFactory.create<NestFastifyApplication>(
+    AppModule.forRoot(config, adapters),
+    httpAdapter,
+    {
+      // Leaves Fastify's own JSON parser, without Nest's additional one for forms.
+      bodyParser: false,
+      // A startup error is thrown to the caller instead of being logged with its stack trace.
+      abortOnError: false,
+      bufferLogs: true,
+      autoFlushLogs: false,
+    },
+  );
   app.flushLogs();
 
-  app.set('trust proxy', config.trustedProxyCount);
-  app.use(helmet(HELMET_OPTIONS));
+  await app.register(helmet, HELMET_OPTIONS);
+  await app.register(etag, { weak: true });
+  await app.register(compress, COMPRESSION_OPTIONS);
   // The API has no cookies or credentials, so any origin may call it.
   app.enableCors({ methods: ['GET', 'POST', 'DELETE'], maxAge: PREFLIGHT_MAX_AGE_SECONDS });
-  app.use(compression(COMPRESSION_OPTIONS));
-  app.useBodyParser('json', { limit: MAX_BODY_SIZE });
   return app;
 }

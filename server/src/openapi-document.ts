@@ -1,4 +1,5 @@
 import { NestFactory } from '@nestjs/core';
+import { FastifyAdapter } from '@nestjs/platform-fastify';
 import { DocumentBuilder, type OpenAPIObject, SwaggerModule } from '@nestjs/swagger';
 import type { Adapters } from './adapters.module.js';
 import { AppModule } from './app.module.js';
@@ -7,7 +8,11 @@ import type { ServerConfig } from './config/server-config.js';
 export async function createOpenApiDocument(): Promise<OpenAPIObject> {
   // Preview mode instantiates no provider, so nothing reads the configuration or the adapters.
   const appModule = AppModule.forRoot({} as ServerConfig, {} as Adapters);
-  const app = await NestFactory.create(appModule, { preview: true, logger: ['error'], abortOnError: false });
+  const app = await NestFactory.create(appModule, new FastifyAdapter(), {
+    preview: true,
+    logger: ['error'],
+    abortOnError: false,
+  });
   const metadata = new DocumentBuilder()
     .setOpenAPIVersion('3.1.0')
     .setTitle('Hereby API')

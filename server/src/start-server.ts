@@ -1,5 +1,5 @@
 import { Logger } from '@nestjs/common';
-import type { NestExpressApplication } from '@nestjs/platform-express';
+import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import type { Adapters } from './adapters.module.js';
 import { ConfigurationError } from './config/parse-environment.js';
 import type { ServerConfig } from './config/server-config.js';
@@ -10,7 +10,7 @@ import { getErrorMessage } from './utils/error-message.js';
 const logger = new Logger('Server');
 
 /** Listens until SIGINT or SIGTERM, which stop the pipeline and let active requests finish. */
-export async function startServer(config: ServerConfig, adapters: Adapters): Promise<NestExpressApplication> {
+export async function startServer(config: ServerConfig, adapters: Adapters): Promise<NestFastifyApplication> {
   process.on('unhandledRejection', handleUnhandledRejection);
 
   const app = await createApp(config, adapters);

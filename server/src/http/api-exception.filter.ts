@@ -7,7 +7,7 @@ import {
   ServiceUnavailableException,
 } from '@nestjs/common';
 import { BaseExceptionFilter } from '@nestjs/core';
-import type { Response } from 'express';
+import type { FastifyReply } from 'fastify';
 import { isConnectionError } from '../database/connection-error.js';
 import { getErrorMessage } from '../utils/error-message.js';
 
@@ -17,7 +17,7 @@ export class ApiExceptionFilter extends BaseExceptionFilter {
 
   override catch(error: unknown, host: ArgumentsHost): void {
     // Nest applies a route's `@Header` before its handler runs, and a shared cache must not store an error.
-    host.switchToHttp().getResponse<Response>().setHeader('Cache-Control', 'no-store');
+    host.switchToHttp().getResponse<FastifyReply>().header('Cache-Control', 'no-store');
     super.catch(this.mapError(error), host);
   }
 

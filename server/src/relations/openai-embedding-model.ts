@@ -4,11 +4,10 @@ import { type Environment, parseEnvironment } from '../config/parse-environment.
 import { ModelUnavailableError } from '../summaries/language-model.js';
 import { createOpenAiClient } from '../summaries/openai-client.js';
 import { retryRateLimited } from '../summaries/retry-rate-limited.js';
+import { httpUrlSchema } from '../utils/http-url.schema.js';
 import { EmbeddingModel } from './embedding-model.js';
 
 const TIMEOUT_MS = 180_000;
-
-const httpUrlSchema = z.url({ protocol: /^https?$/ });
 
 const embeddingEnvironmentSchema = z.object({
   EMBEDDING_MODEL: z.string(),

@@ -40,6 +40,5 @@ export type RelationType = z.infer<typeof relationTypeSchema>;
 export type LegalRelationType = Exclude<RelationType, 'similar'>;
 export type RelationSource = z.infer<typeof relationSourceSchema>;
 export type Relation = z.infer<typeof relationSchema>;
-export type CitedRelation = z.infer<typeof citedRelationSchema>;
 export type LegalStatus = z.infer<typeof legalStatusSchema>;
 export type StatusCause = z.infer<typeof statusCauseSchema>;

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Any, type EntityManager } from 'typeorm';
+import { splitIntoBatches } from '../utils/split-into-batches.js';
 import { RelationEntity } from './relation.entity.js';
 
 /** Keeps one INSERT below PostgreSQL's limit of 65,535 parameters. */
@@ -15,8 +16,8 @@ export async function replaceRelations(
   const added = subtractRelations(nextRelations, storedRelations);
 
   if (removed.length > 0) await manager.delete(RelationEntity, { id: Any(removed.map(({ id }) => id)) });
-  for (let offset = 0; offset < added.length; offset += INSERT_BATCH_SIZE) {
-    await manager.insert(RelationEntity, added.slice(offset, offset + INSERT_BATCH_SIZE));
+  for (const batch of splitIntoBatches(added, INSERT_BATCH_SIZE)) {
+    await manager.insert(RelationEntity, batch);
   }
 
   const documentNumbers = [...removed, ...added].flatMap(({ fromDoc, toDoc }) =>

@@ -30,7 +30,7 @@ test.each([
 
   const { headers } = await api.get('/orders').set('accept-encoding', acceptedEncodings);
 
-  expect(headers).toMatchObject({ 'content-encoding': encoding, vary: 'Accept-Encoding' });
+  expect(headers).toMatchObject({ 'content-encoding': encoding, vary: 'accept-encoding' });
 });
 
 test('a response has security headers and does not name the framework', async () => {
@@ -51,6 +51,6 @@ test('a browser on another origin passes the preflight check', async () => {
 
   expect(headers).toMatchObject({
     'access-control-allow-origin': '*',
-    'access-control-allow-methods': 'GET,POST,DELETE',
+    'access-control-allow-methods': 'GET, POST, DELETE',
   });
 });
