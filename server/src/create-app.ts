@@ -1,9 +1,9 @@
 import { constants as zlibConstants } from 'node:zlib';
 import compress, { type FastifyCompressOptions } from '@fastify/compress';
 import etag from '@fastify/etag';
-import helmet, { type FastifyHelmetOptions } from '@fastify/helmet';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import helmet, { type HelmetOptions } from 'helmet';
 import type { Adapters } from './adapters.module.js';
 import { AppModule } from './app.module.js';
 import type { ServerConfig } from './config/server-config.js';
@@ -21,7 +21,7 @@ const COMPRESSION_OPTIONS: FastifyCompressOptions = {
 };
 
 /** The API serves only JSON, so headers that configure an HTML page are omitted from every response. */
-const HELMET_OPTIONS: FastifyHelmetOptions = {
+const HELMET_OPTIONS: HelmetOptions = {
   contentSecurityPolicy: {
     useDefaults: false,
     directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
@@ -55,7 +55,11 @@ export async function createApp(config: ServerConfig, adapters: Adapters): Promi
   );
   app.flushLogs();
 
-  await app.register(helmet, HELMET_OPTIONS);
+  // @fastify/helmet would build this middleware again for every request.
+  const setSecurityHeaders = helmet(HELMET_OPTIONS);
+  httpAdapter
+    .getInstance()
+    .addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()));
   await app.register(etag, { weak: true });
   await app.register(compress, COMPRESSION_OPTIONS);
   // The API has no cookies or credentials, so any origin may call it.
