@@ -7,6 +7,5 @@ module.exports = {
   orientation,
   userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
-  web: { favicon: '../assets/splash-icon.png' },
   extra: { apiPort: process.env.PORT || '3000' },
 };

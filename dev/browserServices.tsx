@@ -7,8 +7,6 @@ import { useTheme } from '@/theme/ThemeContext';
 export function createBrowserServices(
   fontScale: number,
 ): Pick<Services, 'cacheStorage' | 'device' | 'DatePicker'> {
-  // SVG text takes the system font on a phone, and the page's font in a browser.
-  document.body.style.fontFamily = '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
   // Takes effect in the browser's phone emulation.
   document.body.style.setProperty('text-size-adjust', `${fontScale * 100}%`);
 

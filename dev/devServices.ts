@@ -13,10 +13,10 @@ import { InMemoryStorage } from './fakes/InMemoryStorage';
 import { buildScenario } from './scenarios';
 
 export function createDevServices(settings: DevSettings) {
-  const platformServices = {
-    ...nativeServices,
-    ...(Platform.OS === 'web' && createBrowserServices(settings.fontScale)),
-  };
+  const platform =
+    Platform.OS === 'web'
+      ? { ...nativeServices, ...createBrowserServices(settings.fontScale) }
+      : nativeServices;
   const scenario = settings.scenario === 'server' ? undefined : buildScenario(settings.scenario);
   const fixedNow = settings.now ? Date.parse(settings.now) : scenario?.now;
   const sendRequest: FetchFunction = scenario
@@ -24,12 +24,13 @@ export function createDevServices(settings: DevSettings) {
     : (request) => fetch(request);
 
   return {
-    ...platformServices,
-    ...(scenario && { userStorage: new InMemoryStorage(), cacheStorage: new InMemoryStorage() }),
-    ...(settings.connection === 'offline' && { network: new FakeNetworkMonitor(false) }),
     api: createApiClient(getApiUrl(settings), (request) => injectFault(settings.fault, request, sendRequest)),
-    device: { ...platformServices.device, getNow: () => fixedNow ?? Date.now() },
+    userStorage: scenario ? new InMemoryStorage() : platform.userStorage,
+    cacheStorage: scenario ? new InMemoryStorage() : platform.cacheStorage,
+    network: settings.connection === 'offline' ? new FakeNetworkMonitor(false) : platform.network,
     pushDevice: new FakePushDevice(settings.permission),
+    device: { ...platform.device, getNow: () => fixedNow ?? Date.now() },
+    DatePicker: platform.DatePicker,
   } satisfies Services;
 }
 

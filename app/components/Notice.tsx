@@ -11,7 +11,7 @@ interface Props {
   icon: IconName;
   title: string;
   message: string;
-  tone?: Tone;
+  tone?: Exclude<Tone, 'strong'>;
   /** `TextButton` elements. */
   children?: ReactNode;
 }

@@ -41,7 +41,7 @@ export function layOutPulse({ priorWeeks, currentWeeks }: Pulse, width: number) 
     week,
     x: PLOT_PADDING + getStepCount(index) * stepWidth,
     y: BASELINE_Y - (week.count / maxCount) * (BASELINE_Y - PLOT_PADDING),
-    radius: 2 + week.maxImpact * 0.65,
+    radius: 1.8 + week.maxImpact * Math.min(0.7, stepWidth / 12),
     isPriorYear: index < priorWeeks.length,
   }));
 

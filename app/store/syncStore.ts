@@ -53,7 +53,8 @@ export function createSyncStore({
         await orders.getState().downloadChanges();
       } catch {
         set({ status: 'failed' });
-        if (orders.getState().completeness !== 'empty') showToast(downloadFailureToast);
+        // Without a complete archive, the screens show their own retry.
+        if (orders.getState().completeness === 'complete') showToast(downloadFailureToast);
         return;
       }
 

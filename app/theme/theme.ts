@@ -56,6 +56,7 @@ export const darkTheme: Theme = {
 /** The colours of tags and notices. `accent` is reserved for Breaking, changes and problems. */
 export const TONE_COLORS = {
   neutral: { background: 'tag', border: 'divider', content: 'mutedText' },
+  strong: { background: 'mutedText', border: 'mutedText', content: 'surface' },
   brand: { background: 'brandTint', border: 'brandBorder', content: 'brand' },
   accent: { background: 'accentTint', border: 'accentBorder', content: 'accent' },
 } as const;

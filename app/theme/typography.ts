@@ -51,3 +51,5 @@ const MAX_HEADLINE_LENGTH = 110;
 export function getTitleVariant(title: string): TextVariant {
   return title.length > MAX_HEADLINE_LENGTH ? 'officialLongHeadline' : 'officialHeadline';
 }
+
+export const NO_BREAK_SPACE = '\u00A0';

@@ -41,7 +41,7 @@ export function isInRange(date: string, range: DateRange): boolean {
 
 /** Weeks start on Monday. */
 export function getWeekToDate(date: string): DateRange {
-  const daysSinceMonday = (dayjs(date).day() + 6) % 7;
+  const daysSinceMonday = (new Date(date).getUTCDay() + 6) % 7;
   return { from: addDays(date, -daysSinceMonday), to: date };
 }
 
@@ -59,5 +59,5 @@ export function getWholeYear(year: number): DateRange {
 
 /** February 29 maps to February 28. */
 export function subtractOneYear(date: string): string {
-  return toCalendarDate(dayjs(date).subtract(1, 'year').toDate());
+  return `${getYear(date) - 1}${date.slice(4).replace('02-29', '02-28')}`;
 }

@@ -16,6 +16,6 @@ export function listChangesExcept(order: Order, changeIds: string[]): Relation[]
   return listChanges(order).filter((relation) => !changeIds.includes(getChangeId(relation)));
 }
 
-export function isRevokedOrSuperseded({ legalStatus }: Order): boolean {
+export function isRevokedOrSuperseded({ legalStatus }: Pick<Order, 'legalStatus'>): boolean {
   return legalStatus === 'revoked' || legalStatus === 'superseded';
 }

@@ -35,7 +35,7 @@ export function ChipGroup<Id extends string>({
           <Chip
             key={id}
             role="checkbox"
-            icon={icon}
+            icon={icon ?? (selectedIds.includes(id) ? 'checkmark' : undefined)}
             label={label}
             isSelected={selectedIds.includes(id)}
             onPress={() => onChange(toggleItem(selectedIds, id))}

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { useAppStore } from '@/store/AppContext';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/theme/metrics';
 import type { Theme } from '@/theme/theme';
@@ -13,6 +14,7 @@ export function SearchField() {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const { query, setQuery } = useAppStore('filters', (state) => state);
+  const { isLargeText } = useLayoutMetrics();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -21,7 +23,7 @@ export function SearchField() {
       <TextInput
         role="searchbox"
         aria-label="Search orders"
-        placeholder="Search titles, summaries or numbers"
+        placeholder={isLargeText ? 'Search' : 'Search titles, summaries or numbers'}
         placeholderTextColor={colors.mutedText}
         autoCapitalize="none"
         autoCorrect={false}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Order } from '@/api/types';
 import { AppText } from '@/components/AppText';
 import { ImpactMeter } from '@/components/ImpactMeter';
@@ -17,14 +17,13 @@ interface Props {
 export function OrderRow({ order, rank }: Props) {
   const openOrder = useOpenOrder();
   const { isLargeText } = useLayoutMetrics();
-  const meter = <ImpactMeter score={order.summary.impactScore} size="small" />;
 
   return (
     <Touchable
       testID="order-row"
       aria-label={describeOrder(order)}
       onPress={() => openOrder(order.documentNumber)}
-      style={styles.row}
+      style={[styles.row, !isLargeText && styles.horizontal]}
     >
       {rank === undefined ? (
         <AppText variant="metadata" color="brand" style={styles.number}>
@@ -35,19 +34,21 @@ export function OrderRow({ order, rank }: Props) {
           {rank}
         </AppText>
       )}
-      <View style={styles.title}>
-        <AppText variant="officialRowTitle" numberOfLines={isLargeText ? 4 : 2}>
-          {order.title}
-        </AppText>
-        {isLargeText && meter}
-      </View>
-      {!isLargeText && meter}
+      <AppText
+        variant="officialRowTitle"
+        numberOfLines={isLargeText ? 4 : 2}
+        style={!isLargeText && styles.title}
+      >
+        {order.title}
+      </AppText>
+      <ImpactMeter score={order.summary.impactScore} size="small" />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: 46, paddingVertical: 9 },
+  row: { minHeight: 46, paddingVertical: 9 },
+  horizontal: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   number: { flexShrink: 0, fontVariant: ['tabular-nums'] },
-  title: { flex: 1, gap: 4 },
+  title: { flex: 1 },
 });

@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
   header: { paddingVertical: 4 },
   topic: { minHeight: MIN_TOUCH_SIZE, paddingVertical: 6 },
   horizontal: { flexDirection: 'row', alignItems: 'center' },
-  name: { width: '47%' },
+  name: { width: '47%', maxWidth: 170 },
   bars: { flex: 1 },
   bar: { height: 7, minWidth: 2, borderRadius: 4 },
 });

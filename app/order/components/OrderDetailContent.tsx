@@ -35,7 +35,7 @@ export function OrderDetailContent({ order, detail, request }: Props) {
       <Notice
         tone="brand"
         icon="sparkles-outline"
-        title="AI-generated, may contain errors."
+        title={`${summary.status === 'ready' ? '' : 'Summaries are '}AI-generated, may contain errors.`}
         message="The official document is the authority."
       />
       {summary.status === 'ready' ? (

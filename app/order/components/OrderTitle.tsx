@@ -5,7 +5,7 @@ import { TextButton } from '@/components/TextButton';
 import { getTitleVariant } from '@/theme/typography';
 import { truncateText } from '@/utils/truncateText';
 
-const MAX_COLLAPSED_LENGTH = 220;
+const MAX_COLLAPSED_LENGTH = 180;
 
 export function OrderTitle({ title }: { title: string }) {
   const [isExpanded, setIsExpanded] = useState(false);

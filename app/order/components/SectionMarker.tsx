@@ -3,6 +3,7 @@ import { AppText } from '@/components/AppText';
 import type { Citation } from '@/components/SourceSheet';
 import type { Theme } from '@/theme/theme';
 import { useStyles } from '@/theme/ThemeContext';
+import { NO_BREAK_SPACE } from '@/theme/typography';
 import { formatSectionMarker } from '@/utils/sourceSpans';
 
 /** Nested in the text that it cites. It is text, not a view, so it keeps the baseline on every platform. */
@@ -19,8 +20,6 @@ export function SectionMarker({ citation }: { citation: Citation }) {
     </>
   );
 }
-
-const NO_BREAK_SPACE = '\u00A0';
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({ marker: { lineHeight: undefined, backgroundColor: colors.brandTint } });

@@ -1,8 +1,13 @@
 import type { OrderDetail } from '@/api/types';
 import { Notice } from '@/components/Notice';
+import { TextButton } from '@/components/TextButton';
+import { useOpenLink } from '@/hooks/useOpenLink';
 
 /** Says which parts of the official document the app's copy of the text lacks. */
 export function TextNotices({ detail }: { detail: OrderDetail }) {
+  const openLink = useOpenLink();
+  const { pdfUrl } = detail;
+
   if (detail.paragraphs.length === 0) {
     return (
       <Notice
@@ -18,7 +23,9 @@ export function TextNotices({ detail }: { detail: OrderDetail }) {
     <Notice
       icon="images-outline"
       title="Some tables or annexes are images."
-      message={detail.pdfUrl ? 'They are in the PDF.' : 'They are only in the printed Federal Register.'}
-    />
+      message={pdfUrl ? 'They are in the PDF.' : 'They are only in the printed Federal Register.'}
+    >
+      {pdfUrl !== null && <TextButton label="Open the PDF" onPress={() => openLink(pdfUrl)} />}
+    </Notice>
   );
 }

@@ -1,12 +1,19 @@
+import { useLayoutEffect } from 'react';
 import { DetailPlaceholder } from '@/components/DetailPlaceholder';
 import { ScrollColumn } from '@/components/ScrollColumn';
 import { useOrderDetail } from '@/hooks/useOrderDetail';
 import type { ScreenProps } from '@/navigation/types';
+import { formatOrderNumber } from '@/utils/orderLabels';
 import { FullText } from '../components/FullText';
 
-export function FullTextScreen({ route }: ScreenProps<'FullText'>) {
+export function FullTextScreen({ navigation, route }: ScreenProps<'FullText'>) {
   const { documentNumber, citation } = route.params;
   const { detail, request } = useOrderDetail(documentNumber);
+
+  useLayoutEffect(() => {
+    if (detail?.eoNumber)
+      navigation.setOptions({ title: `Full text of ${formatOrderNumber(detail.eoNumber)}` });
+  }, [detail?.eoNumber, navigation]);
 
   return detail ? (
     <FullText

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { G, Line } from 'react-native-svg';
 import type { Order } from '@/api/types';
 import { Card } from '@/components/Card';
@@ -24,68 +24,61 @@ const MAX_FITTED_SCALE = 1.3;
 export function RelationGraph({ order, relatedOrders }: Props) {
   const openOrder = useOpenOrder();
   const { colors } = useTheme();
-  const { contentWidth, fontScale } = useLayoutMetrics();
+  const { contentWidth } = useLayoutMetrics();
   const { nodes, top, height, trunk } = layOutGraph(relatedOrders);
 
-  // Large text enlarges the whole graph, which then pans sideways.
+  // The graph always fits the width. The cards below it repeat its content at the user's text size.
   const viewportWidth = contentWidth - 2 * CARD_BORDER_WIDTH;
-  const scale = Math.min(viewportWidth / GRAPH_WIDTH, MAX_FITTED_SCALE) * fontScale;
+  const scale = Math.min(viewportWidth / GRAPH_WIDTH, MAX_FITTED_SCALE);
   const width = GRAPH_WIDTH * scale;
 
   return (
     <Card style={styles.card}>
-      <ScrollView
-        horizontal
-        alwaysBounceHorizontal={false}
-        contentOffset={{ x: Math.max(0, (width - viewportWidth) / 2), y: 0 }}
-        contentContainerStyle={styles.viewport}
-      >
-        <View testID="relation-graph">
-          <View aria-hidden>
-            <Svg
-              width={width}
-              height={height * scale}
-              viewBox={`${-GRAPH_WIDTH / 2} ${top} ${GRAPH_WIDTH} ${height}`}
-            >
-              {trunk && <Line y1={trunk.top} y2={trunk.bottom} stroke={colors.mutedMark} strokeWidth={1.5} />}
-              {nodes.map((node) => (
-                <G key={node.related.key}>
-                  <GraphEdge node={node} />
-                  <GraphCircle
-                    variant={node.related.documentNumber ? 'related' : 'external'}
-                    center={node.center}
-                    eoNumber={node.related.eoNumber}
-                    caption={getNodeCaption(node.related)}
-                  />
-                </G>
-              ))}
-              <GraphCircle
-                variant="current"
-                center={{ x: 0, y: 0 }}
-                eoNumber={order.eoNumber}
-                caption="This order"
-              />
-            </Svg>
-          </View>
-          {nodes.map(({ related, center }) => (
-            <Touchable
-              key={related.key}
-              isOverlay
-              aria-label={`${describeRelations(related.relations, order.documentNumber)} ${getRelatedTitle(related)}`}
-              disabled={related.documentNumber === null}
-              onPress={() => openOrder(related.key, order.documentNumber)}
-              style={[
-                styles.target,
-                {
-                  left: (center.x - NODE_RADIUS + GRAPH_WIDTH / 2) * scale,
-                  top: (center.y - NODE_RADIUS - top) * scale,
-                  width: 2 * NODE_RADIUS * scale,
-                },
-              ]}
+      <View testID="relation-graph">
+        <View aria-hidden>
+          <Svg
+            width={width}
+            height={height * scale}
+            viewBox={`${-GRAPH_WIDTH / 2} ${top} ${GRAPH_WIDTH} ${height}`}
+          >
+            {trunk && <Line y1={trunk.top} y2={trunk.bottom} stroke={colors.mutedMark} strokeWidth={1.5} />}
+            {nodes.map((node) => (
+              <G key={node.related.key}>
+                <GraphEdge node={node} />
+                <GraphCircle
+                  variant={node.related.documentNumber ? 'related' : 'external'}
+                  center={node.center}
+                  eoNumber={node.related.eoNumber}
+                  caption={getNodeCaption(node.related)}
+                />
+              </G>
+            ))}
+            <GraphCircle
+              variant="current"
+              center={{ x: 0, y: 0 }}
+              eoNumber={order.eoNumber}
+              caption="This order"
             />
-          ))}
+          </Svg>
         </View>
-      </ScrollView>
+        {nodes.map(({ related, center }) => (
+          <Touchable
+            key={related.key}
+            isOverlay
+            aria-label={`${describeRelations(related.relations, order.documentNumber)} ${getRelatedTitle(related)}`}
+            disabled={related.documentNumber === null}
+            onPress={() => openOrder(related.key, order.documentNumber)}
+            style={[
+              styles.target,
+              {
+                left: (center.x - NODE_RADIUS + GRAPH_WIDTH / 2) * scale,
+                top: (center.y - NODE_RADIUS - top) * scale,
+                width: 2 * NODE_RADIUS * scale,
+              },
+            ]}
+          />
+        ))}
+      </View>
     </Card>
   );
 }
@@ -96,7 +89,6 @@ function getNodeCaption({ order, documentNumber }: RelatedOrder): string {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: 0, paddingVertical: 4 },
-  viewport: { flexGrow: 1, justifyContent: 'center' },
+  card: { alignItems: 'center', paddingHorizontal: 0, paddingVertical: 4 },
   target: { position: 'absolute', aspectRatio: 1, borderRadius: RADIUS.pill },
 });

@@ -19,6 +19,7 @@ export function SavedScreen() {
   const openBrowse = useOpenBrowse();
   const isFocused = useIsFocused();
   const { savedOrders, markChangesSeen } = useAppStore('savedOrders', (state) => state);
+  const isUnreadable = useAppStore('savedOrdersPersistence', (state) => state.status === 'unreadable');
   const changedOrders = useUnseenChangedOrders();
   const [orderToDelete, setOrderToDelete] = useState<SavedOrder | null>(null);
   const listRef = useRef<FlashListRef<SavedOrder>>(null);
@@ -33,13 +34,21 @@ export function SavedScreen() {
     return (
       <ScrollColumn>
         <ScreenTitle title="Saved" />
-        <EmptyState
-          icon="bookmark-outline"
-          title="Save orders to find them here"
-          message="Tap the bookmark on any order to keep it offline, add a note, and see when a later order changes it."
-        >
-          <Button label="Browse orders" onPress={() => openBrowse({})} />
-        </EmptyState>
+        {isUnreadable ? (
+          <EmptyState
+            icon="alert-circle-outline"
+            title="Your saved orders can’t be shown"
+            message="Nothing was deleted. Use “Try again” above, or update Hereby."
+          />
+        ) : (
+          <EmptyState
+            icon="bookmark-outline"
+            title="Save orders to find them here"
+            message="Tap the bookmark on any order to keep it offline, add a note, and see when a later order changes it."
+          >
+            <Button label="Browse orders" onPress={() => openBrowse({})} />
+          </EmptyState>
+        )}
       </ScrollColumn>
     );
   }
