@@ -11,7 +11,7 @@ export const SCENARIO_NAMES = [
   'unrated',
 ] as const;
 
-export type ScenarioName = (typeof SCENARIO_NAMES)[number];
+type ScenarioName = (typeof SCENARIO_NAMES)[number];
 
 interface Scenario {
   /** In the device's time zone. */

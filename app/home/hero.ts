@@ -55,7 +55,7 @@ export interface PerspectiveHero {
   topics: Topic[];
 }
 
-export type Hero = BreakingHero | ThisWeekHero | PerspectiveHero;
+type Hero = BreakingHero | ThisWeekHero | PerspectiveHero;
 
 export function computeHero(orders: Order[], topics: Topic[], now: number): Hero {
   const today = toCalendarDate(now);

@@ -9,7 +9,7 @@ import {
   type WeightedTopic,
 } from './treemapRows';
 
-export interface Tile extends TopicCount {
+interface Tile extends TopicCount {
   x: number;
   y: number;
   width: number;

@@ -33,7 +33,7 @@ export interface GraphNode {
   edge: { inner: Point; outer: Point };
 }
 
-export interface GraphLayout {
+interface GraphLayout {
   nodes: GraphNode[];
   top: number;
   height: number;

@@ -31,6 +31,7 @@ interface Dependencies {
 
 export function createAlertsStore(push: PushService, { environment, preferences, toast }: Dependencies) {
   const { updatePreferences } = preferences.getState();
+  const { showToast } = toast.getState();
   // Requests run one at a time, so the server always ends with the latest state.
   let requestQueue = Promise.resolve();
 
@@ -72,15 +73,15 @@ export function createAlertsStore(push: PushService, { environment, preferences,
 
     function reportFailure(error: unknown) {
       const { breakingAlerts, registration } = preferences.getState();
-      if (get().isEnabling)
-        return revertToggle(error instanceof PushTokenError ? 'no_token' : 'registration_failed');
+      if (get().isEnabling) {
+        revertToggle(error instanceof PushTokenError ? 'no_token' : 'registration_failed');
+        return;
+      }
 
       set({ hasUnsentChange: true });
       if (breakingAlerts || registration === 'confirmed') set({ problem: get().problem ?? 'update_failed' });
       if (breakingAlerts && registration !== 'confirmed') {
-        toast
-          .getState()
-          .showToast({ message: 'Breaking alerts haven’t started yet.', onRetry: get().sendChange });
+        showToast({ message: 'Breaking alerts haven’t started yet.', onRetry: get().sendChange });
       }
     }
 

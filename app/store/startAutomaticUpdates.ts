@@ -43,8 +43,8 @@ export function startAutomaticUpdates(stores: Stores, { network, pushDevice, dev
 
   async function syncAlertedOrder(documentNumber: string) {
     await syncOrders();
-    if (stores.orders.getState().ordersByDocumentNumber.get(documentNumber)?.summary.status === 'ready')
-      return;
+    const order = stores.orders.getState().ordersByDocumentNumber.get(documentNumber);
+    if (order?.summary.status === 'ready') return;
     clearTimeout(resyncTimer);
     resyncTimer = setTimeout(syncOrders, ALERT_RESYNC_DELAY_MS);
   }

@@ -2,7 +2,7 @@ import { createStore } from 'zustand';
 
 const TOAST_DURATION_MS = 8000;
 
-export interface ToastContent {
+interface ToastContent {
   message: string;
   onRetry?(): void;
 }

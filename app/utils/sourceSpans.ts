@@ -4,7 +4,7 @@ import { truncateText } from './truncateText';
 export type TextRange = Pick<SourceSpan, 'startOffset' | 'endOffset'>;
 
 /** Part of one paragraph, with the cited ranges relative to `text`. */
-export interface Excerpt {
+interface Excerpt {
   paragraphIndex: number;
   sectionLabel: string | null;
   text: string;
