@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { Topic } from '@/api/types';
 import type { ColorName } from '@/theme/theme';
@@ -14,10 +15,10 @@ interface Props {
 }
 
 /** Decorative: the text or control around an icon carries its meaning for screen readers. */
-export function Icon({ name, size = 18, color = 'mutedText', isInline = false }: Props) {
+export const Icon = memo(function Icon({ name, size = 18, color = 'mutedText', isInline = false }: Props) {
   const { colors } = useTheme();
   return <Ionicons name={name} size={size} color={colors[color]} allowFontScaling={isInline} aria-hidden />;
-}
+});
 
 /** The server can add a topic whose glyph this build lacks. */
 export function getTopicIcon(topic: Topic): IconName {

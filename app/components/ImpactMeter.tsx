@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ImpactScore } from '@/api/types';
 import { useTheme } from '@/theme/ThemeContext';
@@ -12,7 +13,7 @@ interface Props {
 
 const SEGMENT_WIDTHS = { small: 5, medium: 9, large: 15 };
 
-export function ImpactMeter({ score, size = 'medium' }: Props) {
+export const ImpactMeter = memo(function ImpactMeter({ score, size = 'medium' }: Props) {
   const { colors } = useTheme();
   const variant = size === 'large' ? 'label' : 'metadata';
 
@@ -45,6 +46,6 @@ export function ImpactMeter({ score, size = 'medium' }: Props) {
       <AppText variant={variant}>{labels[size]}</AppText>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({ segment: { height: 6, borderRadius: 2.5, opacity: 0.85 } });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Order } from '@/api/types';
 import { formatCardDate } from '@/utils/orderLabels';
@@ -6,7 +7,7 @@ import { NumberBadge } from './NumberBadge';
 import { Row } from './Row';
 import { StatusTag } from './StatusTag';
 
-export function OrderCardHeader({ order }: { order: Order }) {
+export const OrderCardHeader = memo(function OrderCardHeader({ order }: { order: Order }) {
   return (
     <Row canWrap gap={7}>
       <NumberBadge eoNumber={order.eoNumber} />
@@ -16,6 +17,6 @@ export function OrderCardHeader({ order }: { order: Order }) {
       <StatusTag status={order.legalStatus} />
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({ date: { flexGrow: 1 } });

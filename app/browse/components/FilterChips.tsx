@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { useFollowedTopicIds } from '@/hooks/useFollowedTopicIds';
@@ -7,8 +7,13 @@ import { GUTTER } from '@/theme/metrics';
 import { listActiveFilters } from '../activeFilters';
 import type { FilterSheetTarget } from './FilterSheet';
 
-export function FilterChips({ onOpenSheet }: { onOpenSheet(target: FilterSheetTarget): void }) {
-  const { filters, updateFilters } = useAppStore('filters', (state) => state);
+export const FilterChips = memo(function FilterChips({
+  onOpenSheet,
+}: {
+  onOpenSheet(target: FilterSheetTarget): void;
+}) {
+  const filters = useAppStore('filters', (state) => state.filters);
+  const updateFilters = useAppStore('filters', (state) => state.updateFilters);
   const taxonomy = useAppStore('orders', (state) => state);
   const today = useAppStore('environment', (state) => state.today);
   const followedTopicIds = useFollowedTopicIds();
@@ -64,7 +69,7 @@ export function FilterChips({ onOpenSheet }: { onOpenSheet(target: FilterSheetTa
       )}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, marginHorizontal: -GUTTER },

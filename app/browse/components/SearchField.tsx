@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
@@ -10,7 +10,7 @@ import type { Theme } from '@/theme/theme';
 import { useStyles, useTheme } from '@/theme/ThemeContext';
 import { MAX_FONT_SCALE, TYPOGRAPHY } from '@/theme/typography';
 
-export function SearchField() {
+export const SearchField = memo(function SearchField() {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const { query, setQuery } = useAppStore('filters', (state) => state);
@@ -46,7 +46,7 @@ export function SearchField() {
       )}
     </Row>
   );
-}
+});
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import type { IconName } from '@/components/Icon';
 import { ListCard } from '@/components/ListCard';
 import { OptionRow } from '@/components/OptionRow';
@@ -15,7 +15,7 @@ const SORT_OPTIONS: Record<SortKey, { title: string; icon: IconName }> = {
   number: { title: 'Order number', icon: 'list-outline' },
 };
 
-export function SortButton() {
+export const SortButton = memo(function SortButton() {
   const sortKey = useAppStore('filters', (state) => state.sortKey);
   const setSortKey = useAppStore('filters', (state) => state.setSortKey);
   const [isOpen, setIsOpen] = useState(false);
@@ -51,4 +51,4 @@ export function SortButton() {
       )}
     </>
   );
-}
+});

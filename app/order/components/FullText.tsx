@@ -1,4 +1,4 @@
-import { useDeferredValue, useRef } from 'react';
+import { memo, useDeferredValue, useRef } from 'react';
 import { type LayoutRectangle, ScrollView, StyleSheet, View } from 'react-native';
 import type { OrderDetail, SourceSpan } from '@/api/types';
 import { AppText } from '@/components/AppText';
@@ -12,16 +12,16 @@ import { TextNotices } from './TextNotices';
 
 interface Props {
   detail: OrderDetail;
-  sourceSpans: SourceSpan[];
+  sourceSpans?: SourceSpan[];
 }
 
 /** Height of the text that stays visible above the cited sentence. */
 const CONTEXT_HEIGHT = 110;
 /** The first render ends this many paragraphs after the cited one; the rest follows in the background. */
-const INITIAL_PARAGRAPH_COUNT = 25;
+const INITIAL_PARAGRAPH_COUNT = 15;
 
 /** Not a recycled list: scrolling to a sentence needs the exact height of every paragraph above it. */
-export function FullText({ detail, sourceSpans }: Props) {
+export const FullText = memo(function FullText({ detail, sourceSpans = [] }: Props) {
   const { paragraphs } = detail;
   const [firstSpan] = sourceSpans;
   const scrollViewRef = useRef<ScrollView>(null);
@@ -67,7 +67,7 @@ export function FullText({ detail, sourceSpans }: Props) {
       </View>
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { gap: 12, paddingVertical: 10 },

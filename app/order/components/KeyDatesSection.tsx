@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { CitedKeyDate, OrderDetail } from '@/api/types';
 import { AppText } from '@/components/AppText';
 import { DateRow } from '@/components/DateRow';
@@ -21,7 +22,7 @@ const MAX_QUOTATION_LENGTH = 170;
 /** The section marker repeats it. */
 const SUBSECTION_LETTER = /^\(\w{1,5}\) /;
 
-export function KeyDatesSection({ detail, onSelect }: Props) {
+export const KeyDatesSection = memo(function KeyDatesSection({ detail, onSelect }: Props) {
   if (detail.keyDates.length === 0) return null;
 
   function renderKeyDate({ date, kind, sourceSpans }: CitedKeyDate, index: number) {
@@ -56,4 +57,4 @@ export function KeyDatesSection({ detail, onSelect }: Props) {
       />
     </Section>
   );
-}
+});

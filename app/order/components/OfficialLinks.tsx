@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Order } from '@/api/types';
 import { Button } from '@/components/Button';
@@ -5,7 +6,11 @@ import { Row } from '@/components/Row';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import { useAppStore } from '@/store/AppContext';
 
-export function OfficialLinks({ order: { officialHtmlUrl, pdfUrl } }: { order: Order }) {
+export const OfficialLinks = memo(function OfficialLinks({
+  order: { officialHtmlUrl, pdfUrl },
+}: {
+  order: Order;
+}) {
   const openLink = useOpenLink();
   const isOnline = useAppStore('environment', (state) => state.isOnline);
   const disabledReason = isOnline ? undefined : 'Needs connection';
@@ -31,7 +36,7 @@ export function OfficialLinks({ order: { officialHtmlUrl, pdfUrl } }: { order: O
       )}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexShrink: 0 },

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Order } from '@/api/types';
 import { AiMark } from '@/components/AiMark';
@@ -19,7 +19,7 @@ import { formatDate } from '@/utils/formatDate';
 import { OrderTitle } from './OrderTitle';
 import { StatusRow } from './StatusRow';
 
-export function OrderHeader({ order }: { order: Order }) {
+export const OrderHeader = memo(function OrderHeader({ order }: { order: Order }) {
   const styles = useStyles(createStyles);
   const [isRubricOpen, setIsRubricOpen] = useState(false);
   const { impactScore, impactRationale } = order.summary;
@@ -65,7 +65,7 @@ export function OrderHeader({ order }: { order: Order }) {
       )}
     </Card>
   );
-}
+});
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({

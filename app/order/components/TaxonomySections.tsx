@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { Order } from '@/api/types';
 import { AiMark } from '@/components/AiMark';
 import { AppText } from '@/components/AppText';
@@ -9,7 +10,7 @@ import { useOpenBrowse } from '@/hooks/useOpenBrowse';
 import { useAppStore } from '@/store/AppContext';
 import { selectByIds } from '@/utils/selectByIds';
 
-export function TaxonomySections({ summary }: Pick<Order, 'summary'>) {
+export const TaxonomySections = memo(function TaxonomySections({ summary }: Pick<Order, 'summary'>) {
   const openBrowse = useOpenBrowse();
   const { topics, affectedGroups } = useAppStore('orders', (state) => state);
   if (summary.status !== 'ready' || topics.length === 0) return null;
@@ -42,4 +43,4 @@ export function TaxonomySections({ summary }: Pick<Order, 'summary'>) {
       </Section>
     </>
   );
-}
+});

@@ -18,7 +18,7 @@ export function FullTextScreen({ navigation, route }: ScreenProps<'FullText'>) {
   return detail ? (
     <FullText
       detail={detail}
-      sourceSpans={citation?.updatedAt === detail.updatedAt ? citation.sourceSpans : []}
+      sourceSpans={citation?.updatedAt === detail.updatedAt ? citation.sourceSpans : undefined}
     />
   ) : (
     <ScrollColumn>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import type { Order } from '@/api/types';
 import { ExpandableList } from '@/components/ExpandableList';
@@ -15,7 +16,7 @@ interface Props {
   hasMapLink?: boolean;
 }
 
-export function RelatedOrderSections({ order, hasMapLink }: Props) {
+export const RelatedOrderSections = memo(function RelatedOrderSections({ order, hasMapLink }: Props) {
   const navigation = useNavigation<AppNavigation>();
   const ordersByDocumentNumber = useAppStore('orders', (state) => state.ordersByDocumentNumber);
   const { documentNumber } = order;
@@ -70,4 +71,4 @@ export function RelatedOrderSections({ order, hasMapLink }: Props) {
       )}
     </>
   );
-}
+});
