@@ -62,6 +62,15 @@ test('image annexes are said to be in the PDF', async () => {
   expect(screen.getByText(/They are in the PDF/)).toBeOnTheScreen();
 });
 
+test('offline, the image notice offers no PDF link', async () => {
+  const phone = await showOrder({ hasImages: true });
+  expect(getButton('Open the PDF')).toBeOnTheScreen();
+
+  await phone.setIsOnline(false);
+
+  expect(screen.queryByText('Open the PDF')).toBeNull();
+});
+
 test('a 905-character title is collapsed until the user expands it', async () => {
   const title = 'Sign '.repeat(180) + 'Rules';
   await showOrder({ title });
