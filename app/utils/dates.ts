@@ -22,7 +22,7 @@ export function toLocalDate(date: string): Date {
   return dayjs(date).toDate();
 }
 
-/** Counts in UTC, where every day has 24 hours. dayjs is too slow on Hermes to call once per week. */
+/** Counts in UTC, where every day has 24 hours. dayjs is too slow on Hermes to call in a loop. */
 export function addDays(date: string, dayCount: number): string {
   return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }

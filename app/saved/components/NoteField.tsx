@@ -28,7 +28,7 @@ export function NoteField({ text, onChangeText }: Props) {
 
   return (
     <>
-      {/* No `maxLength`: it would cut pasted text without a word. */}
+      {/* No `maxLength`: it would truncate pasted text silently. */}
       <TextInput
         autoFocus
         multiline
